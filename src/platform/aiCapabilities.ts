@@ -1,0 +1,5 @@
+import type {LocalModel} from './localModel';
+
+export interface AiCapabilities {
+  localModel: LocalModel;
+}

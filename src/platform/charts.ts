@@ -1,0 +1,13 @@
+import type {Component, ComponentType, Ref} from 'react';
+import type {use} from 'echarts/core';
+
+/** The view that ECharts draws into, with the renderer that can draw into it. */
+export interface ChartSurface {
+  Surface: ComponentType<{ref: Ref<Component>}>;
+  renderer: Parameters<typeof use>[0];
+}
+
+export interface Charts {
+  /** Loads the chart library's renderer, which is too large to evaluate at start-up. */
+  loadSurface(): ChartSurface;
+}
