@@ -1,0 +1,141 @@
+// Sums over the ledger. Debits are positive, so income, tax collected and equity are negative.
+import {sql} from 'drizzle-orm';
+import {selectRows} from '../../database/bulk';
+import type {Session} from '../../database/database';
+import {customers, invoices, postings, transactions} from '../../database/schema';
+import type {Basis, Posting} from '../../types';
+import {DateRange, listMonths} from '../../utils/dates';
+import {negateAmount} from '../../utils/money';
+import {PostingFilter, createPostingCondition} from './postingFilter';
+
+const AMOUNT_SUM = sql<number>`sum(${postings.amount})`;
+
+export interface GroupTotal {
+  ledger: Posting['ledger'];
+  /** The value of the grouped column. */
+  id: number | null;
+  amount: number;
+}
+
+export interface PartyTotal {
+  /** Set for the payee of transactions; `customerId` is set for the customer of invoices. */
+  normPayee: string | null;
+  customerId: number | null;
+  name: string;
+  amount: number;
+  entryCount: number;
+}
+
+export interface ProfitTotals {
+  income: number;
+  expenses: number;
+  profit: number;
+}
+
+export interface MonthProfit extends ProfitTotals {
+  /** YYYY-MM */
+  month: string;
+}
+
+export async function sumPostings(session: Session, filter: PostingFilter): Promise<number> {
+  const [sum] = await session.db.get<[number | null]>(
+    sql`select ${AMOUNT_SUM} from ${postings} where ${createPostingCondition(filter)}`,
+  );
+  return sum ?? 0;
+}
+
+/** Returns one total for each ledger and value of `columnKey`. */
+export function sumPostingsBy(
+  session: Session,
+  filter: PostingFilter,
+  columnKey: 'categoryId' | 'accountId' | 'taxCodeId' | 'invoiceId',
+): Promise<GroupTotal[]> {
+  const id = postings[columnKey];
+  return selectRows(
+    session,
+    {ledger: postings.ledger, id, amount: AMOUNT_SUM},
+    sql`${postings} where ${createPostingCondition(filter)} group by ${id}, ${postings.ledger}`,
+  );
+}
+
+/** Returns one total for each ledger and month (YYYY-MM) that has postings. */
+export function sumPostingsByMonth(
+  session: Session,
+  filter: PostingFilter,
+): Promise<{ledger: Posting['ledger']; month: string; amount: number}[]> {
+  // Summing by day first follows the index, so only the daily totals are sorted into months.
+  const dailyTotals = sql`select ledger, date, ${AMOUNT_SUM} as amount from ${postings}
+    where ${createPostingCondition(filter)} group by ledger, date`;
+  const month = sql<string>`substr(date, 1, 7)`;
+  return selectRows(
+    session,
+    {ledger: sql<Posting['ledger']>`ledger`, month, amount: sql<number>`sum(amount)`},
+    sql`(${dailyTotals}) group by ${month}, ledger`,
+  );
+}
+
+/** Postings joined to the transaction or the invoice and customer that they come from. */
+export const POSTINGS_WITH_PARTIES = sql`${postings}
+  left join ${transactions}
+    on ${postings.source} = 'transaction' and ${transactions.id} = ${postings.sourceId}
+  left join ${invoices} on ${invoices.id} = ${postings.invoiceId}
+  left join ${customers} on ${customers.id} = ${invoices.customerId}`;
+
+/** Returns one total for each payee and for each invoiced customer. */
+export function sumPostingsByParty(session: Session, filter: PostingFilter): Promise<PartyTotal[]> {
+  return selectRows(
+    session,
+    {
+      normPayee: sql<string | null>`${transactions.normPayee}`,
+      customerId: invoices.customerId,
+      name: sql<string>`coalesce(${customers.name}, min(${transactions.displayPayee}), '')`,
+      amount: AMOUNT_SUM,
+      entryCount: sql<number>`count(distinct ${postings.sourceId})`,
+    },
+    sql`${POSTINGS_WITH_PARTIES} where ${createPostingCondition(filter)}
+      group by ${transactions.normPayee}, ${invoices.customerId}`,
+  );
+}
+
+/** Returns income and expenses as positive figures, for every month of `range`. */
+export async function getMonthlyProfit(
+  session: Session,
+  basis: Basis,
+  range: DateRange,
+): Promise<MonthProfit[]> {
+  const totals = await sumPostingsByMonth(session, {
+    basis,
+    ledgers: ['income', 'expense'],
+    ...range,
+  });
+  const amounts = new Map(totals.map(total => [total.ledger + total.month, total.amount]));
+  return listMonths(range).map(month => {
+    const income = negateAmount(amounts.get(`income${month}`) ?? 0);
+    const expenses = amounts.get(`expense${month}`) ?? 0;
+    return {month, income, expenses, profit: income - expenses};
+  });
+}
+
+/** Returns income and expenses as positive figures. Uncategorised money is included. */
+export async function getProfit(
+  session: Session,
+  basis: Basis,
+  range: Partial<DateRange> = {},
+): Promise<ProfitTotals> {
+  const income = negateAmount(await sumPostings(session, {basis, ledgers: ['income'], ...range}));
+  const expenses = await sumPostings(session, {basis, ledgers: ['expense'], ...range});
+  return {income, expenses, profit: income - expenses};
+}
+
+/** Returns the balance of each account that has postings, at the end of the day `to`. */
+export async function getAccountBalances(
+  session: Session,
+  to?: string,
+): Promise<Map<number | null, number>> {
+  const totals = await sumPostingsBy(
+    session,
+    {basis: 'cash', ledgers: ['account'], to},
+    'accountId',
+  );
+  return new Map(totals.map(total => [total.id, total.amount]));
+}

@@ -1,0 +1,59 @@
+import {SQL, and, eq, gte, inArray, isNull, lte, ne, or, sql} from 'drizzle-orm';
+import {isInList} from '../../database/bulk';
+import {invoices, postings, transactions} from '../../database/schema';
+import type {Basis, Posting} from '../../types';
+import type {IsoDate} from '../../utils/dates';
+
+/**
+ * Selects the postings behind one figure. It is plain data, so a route parameter or a stored answer
+ * can hold it. In a list of ids, null selects the postings that have none.
+ */
+export interface PostingFilter {
+  basis: Basis;
+  ledgers: Posting['ledger'][];
+  from?: IsoDate;
+  to?: IsoDate;
+  categoryIds?: (number | null)[];
+  taxCodeIds?: (number | null)[];
+  accountIds?: number[];
+  transactionIds?: number[];
+  invoiceIds?: number[];
+  /** With `customerIds`, selects the postings that match either. */
+  normPayees?: string[];
+  customerIds?: number[];
+}
+
+type NullableIdColumn = typeof postings.categoryId | typeof postings.taxCodeId;
+
+function isAnyOf(column: NullableIdColumn, ids: (number | null)[]): SQL | undefined {
+  const presentIds = ids.filter(id => id !== null);
+  return or(inArray(column, presentIds), ids.includes(null) ? isNull(column) : undefined);
+}
+
+function isPayeeOf(normPayees: string[]): SQL {
+  return sql`(${postings.source} = 'transaction' and exists (select 1 from ${transactions}
+    where ${transactions.id} = ${postings.sourceId} and ${isInList(transactions.normPayee, normPayees)}))`;
+}
+
+function isCustomerOf(customerIds: number[]): SQL {
+  return sql`${postings.invoiceId} in (select ${invoices.id} from ${invoices}
+    where ${inArray(invoices.customerId, customerIds)})`;
+}
+
+export function createPostingCondition(filter: PostingFilter): SQL {
+  const {from, to, categoryIds, taxCodeIds, accountIds, transactionIds, invoiceIds} = filter;
+  const {normPayees, customerIds} = filter;
+  return sql`${and(
+    inArray(postings.ledger, filter.ledgers),
+    ne(postings.basis, filter.basis === 'cash' ? 'accrual' : 'cash'),
+    from === undefined ? undefined : gte(postings.date, from),
+    to === undefined ? undefined : lte(postings.date, to),
+    categoryIds && isAnyOf(postings.categoryId, categoryIds),
+    taxCodeIds && isAnyOf(postings.taxCodeId, taxCodeIds),
+    accountIds && inArray(postings.accountId, accountIds),
+    transactionIds &&
+      and(eq(postings.source, 'transaction'), isInList(postings.sourceId, transactionIds)),
+    invoiceIds && isInList(postings.invoiceId, invoiceIds),
+    or(normPayees && isPayeeOf(normPayees), customerIds && isCustomerOf(customerIds)),
+  )}`;
+}
