@@ -1,12 +1,13 @@
 import {sql} from 'drizzle-orm';
 import {check, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import type {Box} from '../../utils/geometry';
 import {isCalendarDate, isEnumValue} from './columns';
 
 export interface FieldConfidence {
   field: 'merchant' | 'date' | 'total' | 'tax';
   conf: number;
-  /** x, y, width and height in pixels of the stored image. */
-  box: [number, number, number, number];
+  /** In pixels of the stored image. */
+  box: Box;
 }
 
 export const receipts = sqliteTable(
