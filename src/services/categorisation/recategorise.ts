@@ -12,8 +12,11 @@ import {createCategoriser} from './categoriser';
 import {listNormPayees} from './payeeHistory';
 import {createSimilarityIndex} from './similarPayees';
 
-const RECORDS_PER_CHUNK = 1000;
+const RECORDS_PER_CHUNK = 500;
 const IS_UNCONFIRMED = sql`${transactions.status} <> 'confirmed'`;
+
+export const IS_DECIDED_BY_RULE = sql`exists (select 1 from ${suggestions}
+  where ${suggestions.transactionId} = ${transactions.id} and ${suggestions.source} = 'rule')`;
 
 /** Returns the condition for the transactions that an automatic stage may change. */
 export function isOpenToSuggestions({business}: ReferenceData): SQL {
@@ -21,13 +24,18 @@ export function isOpenToSuggestions({business}: ReferenceData): SQL {
     and ${transactions.linkedAmount} = 0 and +${transactions.date} > ${business.lockDate ?? ''})`;
 }
 
-/** Returns `suggestion` when it came from an AI stage and its category is still active. */
-function retainAiSuggestion(
+/**
+ * Returns the stored suggestion when it outlasts a run without a result: that of an AI stage, or one
+ * that was applied before its category was archived.
+ */
+function retainSuggestion(
   reference: ReferenceData,
-  suggestion: Suggestion | null,
+  {status, suggestion}: Pick<TransactionRecord, 'status' | 'suggestion'>,
 ): Suggestion | null {
-  const isAi = suggestion?.source === 'localAi' || suggestion?.source === 'remoteAi';
-  return isAi && !reference.categories.get(suggestion.categoryId)?.archived ? suggestion : null;
+  if (suggestion && reference.categories.get(suggestion.categoryId)?.archived) {
+    return status === 'suggested' ? suggestion : null;
+  }
+  return suggestion?.source === 'localAi' || suggestion?.source === 'remoteAi' ? suggestion : null;
 }
 
 function isSameDecision(left: Suggestion | null, right: Suggestion | null): boolean {
@@ -47,10 +55,10 @@ export async function recategoriseTransactions(
   reference: ReferenceData,
   condition: SQL = sql`true`,
 ): Promise<TransactionRecord[]> {
-  const {id, payee, normPayee, note, amount} = transactions;
+  const {id, payee, normPayee, note, amount, status} = transactions;
   const rows = await selectRows(
     session,
-    {id, payee, normPayee, note, amount, suggestion: SUGGESTION_FIELD},
+    {id, payee, normPayee, note, amount, status, suggestion: SUGGESTION_FIELD},
     sql`${transactions} where ${isOpenToSuggestions(reference)} and ${condition}`,
   );
   if (rows.length === 0) {
@@ -61,17 +69,16 @@ export async function recategoriseTransactions(
     reference,
     rows.map(row => row.normPayee),
   );
-  const changes = new Map<number, Suggestion | null>();
-  for (const row of rows) {
-    const suggestion = categorise(row) ?? retainAiSuggestion(reference, row.suggestion);
-    if (!isSameDecision(suggestion, row.suggestion)) {
-      changes.set(row.id, suggestion);
-    }
-  }
-
   const previousRecords: TransactionRecord[] = [];
-  for (const ids of splitIntoChunks([...changes.keys()], RECORDS_PER_CHUNK)) {
-    const records = await loadTransactions(session, ids);
+  for (const chunk of splitIntoChunks(rows, RECORDS_PER_CHUNK)) {
+    const changes = new Map<number, Suggestion | null>();
+    for (const row of chunk) {
+      const suggestion = categorise(row) ?? retainSuggestion(reference, row);
+      if (!isSameDecision(suggestion, row.suggestion)) {
+        changes.set(row.id, suggestion);
+      }
+    }
+    const records = await loadTransactions(session, changes.keys());
     const changedRecords = records.map(record =>
       applySuggestion(reference, record, changes.get(record.id) ?? null),
     );
@@ -91,8 +98,6 @@ export async function recategoriseSimilarPayees(
   const affectedPayees = [...new Set(normPayees)]
     .flatMap(findSimilar)
     .map(match => match.normPayee);
-  const isDecidedByRule = sql`exists (select 1 from ${suggestions}
-    where ${suggestions.transactionId} = ${transactions.id} and ${suggestions.source} = 'rule')`;
-  const condition = sql`${isInList(transactions.normPayee, affectedPayees)} and not ${isDecidedByRule}`;
+  const condition = sql`${isInList(transactions.normPayee, affectedPayees)} and not ${IS_DECIDED_BY_RULE}`;
   return recategoriseTransactions(session, reference, condition);
 }

@@ -1,3 +1,5 @@
+import type {Database} from '../../database/database';
+import {business} from '../../database/schema';
 import type {Business} from '../../types';
 import type {IsoDate} from '../../utils/dates';
 
@@ -18,4 +20,14 @@ export function assertDateUnlocked({lockDate}: Pick<Business, 'lockDate'>, date:
   if (lockDate !== null && date <= lockDate) {
     throw new LockedPeriodError(date, lockDate);
   }
+}
+
+/** Locks everything dated on or before `lockDate`, which cannot be in the future. Null unlocks. */
+export function setLockDate(database: Database, lockDate: IsoDate | null): Promise<void> {
+  return database.write(async ({db, today}) => {
+    if (lockDate !== null && lockDate > today) {
+      throw new RangeError(`lockDate must not be after ${today}, received ${lockDate}`);
+    }
+    await db.update(business).set({lockDate});
+  });
 }

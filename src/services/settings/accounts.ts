@@ -1,0 +1,129 @@
+import {eq, min} from 'drizzle-orm';
+import {z} from 'zod';
+import {getNextId, upsertRows} from '../../database/bulk';
+import type {Database, Session} from '../../database/database';
+import {accounts, transactions} from '../../database/schema';
+import type {Account} from '../../types';
+import {requireValue} from '../../utils/collections';
+import type {IsoDate} from '../../utils/dates';
+import {postOpeningBalance} from '../ledger/postTransaction';
+import {replacePostings} from '../ledger/storePostings';
+import {assertDateUnlocked} from './lockDate';
+import {assertUnique, createNameSchema} from './names';
+import {ReferenceData, listActive, loadReferenceData} from './referenceData';
+import {assertRowUnused} from './references';
+
+export const accountSchema = z.object({
+  name: createNameSchema('Enter a name for the account.'),
+  type: z.enum(accounts.type.enumValues),
+});
+
+/** Without `id`, a new account. The opening balance defaults to the stored one, or to 0 today. */
+export type AccountInput = z.input<typeof accountSchema> &
+  Partial<Pick<Account, 'id' | 'openingBalance' | 'openingDate'>>;
+
+/** An opening balance dated after a transaction of its account would count that transaction twice. */
+export class OpeningDateError extends Error {
+  constructor(
+    openingDate: IsoDate,
+    readonly firstTransactionDate: IsoDate,
+  ) {
+    super(`openingDate ${openingDate} is after the first transaction on ${firstTransactionDate}`);
+  }
+}
+
+export class LastAccountError extends Error {
+  constructor(accountId: number) {
+    super(`Account ${accountId} is the only active account`);
+  }
+}
+
+export function getAccount(reference: ReferenceData, accountId: number): Account {
+  return requireValue(reference.accounts.get(accountId), `Account ${accountId}`);
+}
+
+export async function findFirstTransactionDate(
+  session: Session,
+  accountId: number,
+): Promise<IsoDate | null> {
+  const [row] = await session.db
+    .select({date: min(transactions.date)})
+    .from(transactions)
+    .where(eq(transactions.accountId, accountId));
+  return row?.date ?? null;
+}
+
+/** Inserts or overwrites `account` with the postings of its opening balance. */
+export async function storeAccount(
+  session: Session,
+  reference: ReferenceData,
+  account: Account,
+): Promise<void> {
+  const previous = reference.accounts.get(account.id);
+  const isOpeningChanged =
+    previous?.openingBalance !== account.openingBalance ||
+    previous.openingDate !== account.openingDate;
+  if (isOpeningChanged) {
+    if (previous && previous.openingBalance !== 0) {
+      assertDateUnlocked(reference.business, previous.openingDate);
+    }
+    if (account.openingBalance !== 0) {
+      assertDateUnlocked(reference.business, account.openingDate);
+      const firstDate = await findFirstTransactionDate(session, account.id);
+      if (firstDate !== null && firstDate < account.openingDate) {
+        throw new OpeningDateError(account.openingDate, firstDate);
+      }
+    }
+    await replacePostings(session, 'openingBalance', [account.id], postOpeningBalance(account));
+  }
+  await upsertRows(session, accounts, [account]);
+}
+
+export function saveAccount(database: Database, input: AccountInput): Promise<Account> {
+  return database.write(async session => {
+    const reference = await loadReferenceData(session);
+    const previous = input.id === undefined ? null : getAccount(reference, input.id);
+    const account: Account = {
+      ...accountSchema.parse(input),
+      id: previous?.id ?? (await getNextId(session, accounts)),
+      openingBalance: input.openingBalance ?? previous?.openingBalance ?? 0,
+      openingDate: input.openingDate ?? previous?.openingDate ?? session.today,
+      archived: previous?.archived ?? false,
+    };
+    assertUnique(reference.accounts, account, 'name');
+    await storeAccount(session, reference, account);
+    return account;
+  });
+}
+
+function assertOtherAccountActive(reference: ReferenceData, accountId: number): void {
+  if (listActive(reference.accounts).every(account => account.id === accountId)) {
+    throw new LastAccountError(accountId);
+  }
+}
+
+export function setAccountArchived(
+  database: Database,
+  accountId: number,
+  archived: boolean,
+): Promise<void> {
+  return database.write(async session => {
+    const reference = await loadReferenceData(session);
+    if (archived) {
+      assertOtherAccountActive(reference, accountId);
+    }
+    await storeAccount(session, reference, {...getAccount(reference, accountId), archived});
+  });
+}
+
+/** Deletes an account that has no transactions, with its opening balance. */
+export function deleteAccount(database: Database, accountId: number): Promise<void> {
+  return database.write(async session => {
+    const reference = await loadReferenceData(session);
+    assertOtherAccountActive(reference, accountId);
+    await assertRowUnused(session, accounts, accountId);
+    const account = getAccount(reference, accountId);
+    await storeAccount(session, reference, {...account, openingBalance: 0});
+    await session.db.delete(accounts).where(eq(accounts.id, accountId));
+  });
+}
