@@ -1,10 +1,10 @@
 // Sums over the ledger. Debits are positive, so income, tax collected and equity are negative.
-import {sql} from 'drizzle-orm';
+import {SQL, sql} from 'drizzle-orm';
 import {selectRows} from '../../database/bulk';
 import type {Session} from '../../database/database';
 import {customers, invoices, postings, transactions} from '../../database/schema';
 import type {Basis, Posting} from '../../types';
-import {DateRange, listMonths} from '../../utils/dates';
+import {DateRange, IsoDate, listMonths} from '../../utils/dates';
 import {negateAmount} from '../../utils/money';
 import {PostingFilter, createPostingCondition} from './postingFilter';
 
@@ -23,6 +23,8 @@ export interface PartyTotal {
   customerId: number | null;
   name: string;
   amount: number;
+  /** The part of `amount` that is in the `tax` ledger. */
+  taxAmount: number;
   entryCount: number;
 }
 
@@ -58,19 +60,36 @@ export function sumPostingsBy(
   );
 }
 
+const DAILY_TOTAL_FIELDS = {
+  ledger: sql<Posting['ledger']>`ledger`,
+  date: sql<IsoDate>`date`,
+  amount: sql<number>`amount`,
+};
+
+/** Follows the index, so it needs no sorting. */
+function selectDailyTotals(filter: PostingFilter): SQL {
+  return sql`(select ledger, date, ${AMOUNT_SUM} as amount from ${postings}
+    where ${createPostingCondition(filter)} group by ledger, date)`;
+}
+
+/** Returns one total for each ledger and date that has postings. */
+export function sumPostingsByDate(
+  session: Session,
+  filter: PostingFilter,
+): Promise<{ledger: Posting['ledger']; date: IsoDate; amount: number}[]> {
+  return selectRows(session, DAILY_TOTAL_FIELDS, selectDailyTotals(filter));
+}
+
 /** Returns one total for each ledger and month (YYYY-MM) that has postings. */
 export function sumPostingsByMonth(
   session: Session,
   filter: PostingFilter,
 ): Promise<{ledger: Posting['ledger']; month: string; amount: number}[]> {
-  // Summing by day first follows the index, so only the daily totals are sorted into months.
-  const dailyTotals = sql`select ledger, date, ${AMOUNT_SUM} as amount from ${postings}
-    where ${createPostingCondition(filter)} group by ledger, date`;
   const month = sql<string>`substr(date, 1, 7)`;
   return selectRows(
     session,
     {ledger: sql<Posting['ledger']>`ledger`, month, amount: sql<number>`sum(amount)`},
-    sql`(${dailyTotals}) group by ${month}, ledger`,
+    sql`${selectDailyTotals(filter)} group by ${month}, ledger`,
   );
 }
 
@@ -90,6 +109,7 @@ export function sumPostingsByParty(session: Session, filter: PostingFilter): Pro
       customerId: invoices.customerId,
       name: sql<string>`coalesce(${customers.name}, min(${transactions.displayPayee}), '')`,
       amount: AMOUNT_SUM,
+      taxAmount: sql<number>`sum(iif(${postings.ledger} = 'tax', ${postings.amount}, 0))`,
       entryCount: sql<number>`count(distinct ${postings.sourceId})`,
     },
     sql`${POSTINGS_WITH_PARTIES} where ${createPostingCondition(filter)}
@@ -138,4 +158,12 @@ export async function getAccountBalances(
     'accountId',
   );
   return new Map(totals.map(total => [total.id, total.amount]));
+}
+
+/** Returns the dates of the first and the last posting, or null when the ledger is empty. */
+export async function findLedgerRange(session: Session): Promise<DateRange | null> {
+  const [from, to] = await session.db.get<[IsoDate | null, IsoDate | null]>(
+    sql`select min(${postings.date}), max(${postings.date}) from ${postings}`,
+  );
+  return from === null || to === null ? null : {from, to};
 }

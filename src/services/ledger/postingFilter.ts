@@ -14,8 +14,13 @@ export interface PostingFilter {
   from?: IsoDate;
   to?: IsoDate;
   categoryIds?: (number | null)[];
+  /** Restricts only the postings of the `transfer` ledger. */
+  transferCategoryIds?: number[];
   taxCodeIds?: (number | null)[];
+  sources?: Posting['source'][];
   accountIds?: number[];
+  /** Restricts only the postings of the `account` ledger. */
+  moneyAccountIds?: number[];
   transactionIds?: number[];
   invoiceIds?: number[];
   /** With `customerIds`, selects the postings that match either. */
@@ -42,13 +47,18 @@ function isCustomerOf(customerIds: number[]): SQL {
 
 export function createPostingCondition(filter: PostingFilter): SQL {
   const {from, to, categoryIds, taxCodeIds, accountIds, transactionIds, invoiceIds} = filter;
-  const {normPayees, customerIds} = filter;
+  const {transferCategoryIds, moneyAccountIds, sources, normPayees, customerIds} = filter;
   return sql`${and(
     inArray(postings.ledger, filter.ledgers),
     ne(postings.basis, filter.basis === 'cash' ? 'accrual' : 'cash'),
     from === undefined ? undefined : gte(postings.date, from),
     to === undefined ? undefined : lte(postings.date, to),
     categoryIds && isAnyOf(postings.categoryId, categoryIds),
+    transferCategoryIds &&
+      or(ne(postings.ledger, 'transfer'), inArray(postings.categoryId, transferCategoryIds)),
+    moneyAccountIds &&
+      or(ne(postings.ledger, 'account'), inArray(postings.accountId, moneyAccountIds)),
+    sources && inArray(postings.source, sources),
     taxCodeIds && isAnyOf(postings.taxCodeId, taxCodeIds),
     accountIds && inArray(postings.accountId, accountIds),
     transactionIds &&
