@@ -1,0 +1,175 @@
+// The merchant is the row of the heading that looks most like a name. No list of merchants is used.
+import {clampValue} from '../../../utils/geometry';
+import {getMedian} from './estimateSlope';
+import {createLabel, createLabelTest} from './labels';
+import {CELL_SEPARATOR, TextRow, locateText} from './textRows';
+import type {ExtractedField} from './types';
+
+const HEADING_ROW_COUNT = 10;
+const MIN_SCORE = 0.5;
+const MENTION_SCORE = 2.4;
+
+const GREETING_PATTERN =
+  /^.*?(?:welcome ?to|(?:own(?:ed)?|operated|managed) by|(?:thanks?(?: ?you)?|tq) ?for ?(?:shopping|dining|visiting|choosing|eating)(?: ?(?:at|with))?|willkommen (?:bei|im|in)|bienvenue (?:chez|au|à|a)|bienvenidos? a|benvenuti (?:da|a)|welkom bij)\W*/i;
+/** Matches from a branch number, a registration number or a phone number to the end. */
+const SUFFIX_PATTERN =
+  /(\p{L}[^\p{L}\d]*?)(?:(?:store ?)?#|[(<]\s*[a-z]{0,3} ?\d|\(co\b|\b(?:tel|phone)\b|\d{4}|\.com\b).*$/iu;
+
+const PRICE_PATTERN = /\s[$£€]?\d+[.,]\d\d(?: +\w)?$/;
+const REGISTRATION_PATTERN = /\(\s*\w{0,2}\d{5}|\d{5}-\w\b|(?:co|company|reg)\W*no/i;
+const DOMAIN_PATTERN =
+  /\b(?:w[aw]w ?\.? ?)?([a-z][a-z-]{2,}) ?\. ?(?:com|co\.uk|de|fr|es|it|nl)\b/i;
+
+const NON_MERCHANT_PATTERN = /facebook|twitter|instagram|^tell|^talk|listens|^us\b|^our\b/i;
+
+const hasLegalForm = createLabelTest(
+  's[do]nbhd berhad enterprise trading gmbh limited ltd$ company$ corporation',
+  'ltd llc llp inc plc bhd pty sarl sas srl spa sl bv nv ag kg ohg s.b',
+);
+const hasTradeWord = createLabelTest(
+  `restaura restoran ristorante pizzeria trattoria cafe coffee bakery backerei boulangerie market markt
+   pharma apotheke hardware hotel grill kitchen bistro stationer bookstore`,
+  'mart shop bar pub deli diner',
+);
+const isBoilerplate = createLabelTest(
+  `invoice receipt rechnung quittung beleg kassenbon factur ticket scontrino documento kassabon welcome
+   thank willkommen danke bienven merci gracias grazie bedankt customer copy duplicate reprint cashier
+   server order guest table survey feedback chance openinghours offnungszeit manager www http total
+   regno companyno ^gst ^vat terminal phone ^tel(?:no|nr)?$ dinein takeout takeaway posted ^cash ^store$ ^visa mastercard`,
+  'tel fax ^date ^time$ your you ihre? votre please ^open com gst ust fact siret nif cif wifi',
+);
+const hasAddressWord = createLabelTest(
+  'street$ strasse str$ avenue boulevard blvd road$ highway jalan taman straat platz floor',
+  'st rd ave hwy suite unit lot jln rue calle avda plaza via piazza weg drive lane',
+);
+
+interface Candidate {
+  name: string;
+  row: TextRow;
+  score: number;
+}
+
+function isAddress(text: string): boolean {
+  const hasPostcode = /\b\d{4,5} ?[a-z]{3}|[a-z]{2} ?\d{5}|, ?[A-Z]{2}$|\d\d ?\d[A-Z]{2}\b/i.test(
+    text,
+  );
+  const hasHouseNumber = /^(?:no\W*)?\d+[a-z]?[ ,-]|^\d\d|[a-z.,] ?\d{1,3}[a-z]?$/i.test(text);
+  return hasPostcode || hasHouseNumber || (hasAddressWord(createLabel(text)) && /\d/.test(text));
+}
+
+/** Returns the name in the row's widest cell or, when its cells adjoin, in the whole row. */
+function readName({cells, height}: TextRow): string {
+  const widestCell = cells.reduce((widest, cell) => (cell.box[2] > widest.box[2] ? cell : widest));
+  const isContinuous = cells.every(({box: [x]}, index) => {
+    const [previousX = x, , previousWidth = 0] = cells[index - 1]?.box ?? [];
+    return x - previousX - previousWidth < 1.5 * height;
+  });
+  return (isContinuous ? cells : [widestCell])
+    .map(({text}) => text)
+    .join(CELL_SEPARATOR)
+    .replace(GREETING_PATTERN, '')
+    .replace(/^[^\p{L}\d]+/u, '')
+    .replace(SUFFIX_PATTERN, '$1')
+    .replace(/[^\p{L}\d.)%+]+$/u, '');
+}
+
+/** Returns 1 for printed words, and less for the fragments that a logo is misread as. */
+function getLegibility(name: string): number {
+  const words = name.split(/\s+/);
+  const legibleWords = words.filter(
+    word =>
+      /^[\p{L}&(][-\p{L}'’./,&()%!]*$/u.test(word) &&
+      !/^\p{Ll}+\p{Lu}|\.\./u.test(word) &&
+      (word.length > 2 || /^[A-Z&]+$|^[A-Z][a-z]$|^(?:of|de|la|le|du|di)$/.test(word)),
+  );
+  return legibleWords.join('').length / words.join('').length;
+}
+
+function scoreCandidates(rows: TextRow[]): Candidate[] {
+  const textHeight = getMedian(rows.map(({height}) => height));
+  const rowLetters = rows.map(({text}) => createLabel(text).letters);
+  let positionScore = 3;
+  const firstPriceIndex = rows.findIndex(({text}, index) => index > 1 && PRICE_PATTERN.test(text));
+  const headingRowCount = Math.min(
+    HEADING_ROW_COUNT,
+    firstPriceIndex < 0 ? Infinity : firstPriceIndex,
+  );
+  return rows.slice(0, headingRowCount).flatMap((row, index) => {
+    const name = readName(row);
+    const label = createLabel(name);
+    if (label.letters.length < 2 || /\d[.,/]\d\d|:/.test(name) || isBoilerplate(label)) {
+      return [];
+    }
+    if (isAddress(name) && !hasLegalForm(label)) {
+      positionScore -= 1.5;
+      return [];
+    }
+    const key = label.letters.slice(0, 8);
+    const isRepeated =
+      key.length >= 3 &&
+      rowLetters.some((letters, other) => other !== index && letters.includes(key));
+    const legibility = getLegibility(name);
+    const score =
+      positionScore +
+      clampValue(row.height / textHeight - 1, 0, 1) +
+      (hasLegalForm(label) ? 3 : 0) +
+      (hasLegalForm(label) && REGISTRATION_PATTERN.test(row.text + rows[index + 1]?.text)
+        ? 1.5
+        : 0) +
+      (hasTradeWord(label) ? 0.7 : 0) +
+      (isRepeated ? 1.5 : 0) +
+      (GREETING_PATTERN.test(row.text) ? 1 : 0) +
+      (isAddress(rows[index + 1]?.text ?? '') ? 0.5 : 0) -
+      (label.letters.length < 4 && !isRepeated ? 1.5 : 0) -
+      (/^\p{Ll}/u.test(name) && !isRepeated ? 2 : 0) -
+      (hasAddressWord(label) && index > 1 ? 2 : 0) -
+      (row.text.startsWith('(') ? 1 : 0) -
+      6 * (1 - legibility);
+    positionScore -= legibility > 0.7 && label.letters.length > 3 ? 1.2 : 0.1;
+    return {name, row, score};
+  });
+}
+
+/** Returns names from a web address or a closing greeting, for receipts with an illegible logo. */
+function listMentions(rows: TextRow[]): Candidate[] {
+  return rows.flatMap(row => {
+    const name = GREETING_PATTERN.test(row.text)
+      ? readName(row)
+      : DOMAIN_PATTERN.exec(row.text)?.[1];
+    const isName = name !== undefined && name.length > 2 && getLegibility(name) === 1;
+    return isName && !isBoilerplate(createLabel(name)) && !NON_MERCHANT_PATTERN.test(name)
+      ? {name, row, score: MENTION_SCORE}
+      : [];
+  });
+}
+
+/** Turns "PAPER CO" into "Paper Co" and "A L D I" into "Aldi". Abbreviations keep their capitals. */
+function formatName(name: string): string {
+  const spacedName = name.replace(/\s+/g, ' ');
+  const joinedName = /^(?:\p{L}\.? ){2,}\p{L}$/u.test(spacedName)
+    ? spacedName.replace(/[. ]/g, '')
+    : spacedName;
+  if (/\p{Lu}.*\p{Ll}/u.test(joinedName) || joinedName.length <= 3) {
+    return joinedName;
+  }
+  return joinedName.replace(/\p{L}[\p{L}'’]*/gu, word =>
+    /^(?!LTD)[B-DF-HJ-NP-TV-XZ]+$/.test(word)
+      ? word
+      : word.charAt(0).toUpperCase() + word.slice(1).toLowerCase(),
+  );
+}
+
+export function findMerchant(rows: TextRow[]): ExtractedField<string> | null {
+  const [best] = [...scoreCandidates(rows), ...listMentions(rows)].sort(
+    (left, right) => right.score - left.score,
+  );
+  if (!best || best.score < MIN_SCORE) {
+    return null;
+  }
+  const start = Math.max(0, best.row.text.indexOf(best.name));
+  return {
+    value: formatName(best.name),
+    confidence: clampValue(0.27 + 0.12 * best.score, 0, 0.97),
+    box: locateText(best.row, start, start + best.name.length),
+  };
+}
