@@ -86,7 +86,8 @@ CREATE TABLE `customers` (
 	`email` text DEFAULT '' NOT NULL,
 	`address` text DEFAULT '' NOT NULL,
 	`country` text NOT NULL,
-	`tax_id` text DEFAULT '' NOT NULL
+	`tax_id` text DEFAULT '' NOT NULL,
+	`search_text` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `invoice_lines` (
@@ -99,14 +100,41 @@ CREATE TABLE `invoice_lines` (
 	`tax_code_id` integer,
 	`line_net` integer NOT NULL,
 	`line_tax` integer NOT NULL,
+	`tax_name` text NOT NULL,
+	`rate_permille` text NOT NULL,
+	`tax_category` text NOT NULL,
+	`exemption_reason` text NOT NULL,
 	FOREIGN KEY (`invoice_id`) REFERENCES `invoices`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`tax_code_id`) REFERENCES `tax_codes`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE INDEX `invoice_lines_invoice` ON `invoice_lines` (`invoice_id`);--> statement-breakpoint
+CREATE TABLE `invoice_schedules` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`frequency` text NOT NULL,
+	`anchor_date` text NOT NULL,
+	`end_date` text,
+	`last_date` text,
+	`is_active` integer NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `invoices`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "invoice_schedules_frequency" CHECK("invoice_schedules"."frequency" in ('weekly', 'monthly', 'quarterly', 'yearly'))
+);
+--> statement-breakpoint
+CREATE TABLE `invoice_settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`payment_term_days` integer NOT NULL,
+	`reminder_subject` text NOT NULL,
+	`reminder_body` text NOT NULL,
+	`credit_note_prefix` text NOT NULL,
+	`next_credit_note_no` integer NOT NULL,
+	`quote_prefix` text NOT NULL,
+	`next_quote_no` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`kind` text DEFAULT 'invoice' NOT NULL,
 	`number` text,
 	`customer_id` integer,
 	`issue_date` text NOT NULL,
@@ -117,26 +145,73 @@ CREATE TABLE `invoices` (
 	`tax_total` integer NOT NULL,
 	`total` integer NOT NULL,
 	`paid` integer DEFAULT 0 NOT NULL,
+	`credited` integer DEFAULT 0 NOT NULL,
+	`written_off` integer DEFAULT 0 NOT NULL,
+	`origin_id` integer,
+	`quote_outcome` text,
+	`void_date` text,
+	`pdf_path` text,
 	`last_reminder_at` text,
+	`search_text` text DEFAULT '' NOT NULL,
+	`reference` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`cash_correction` text,
+	`buyer` text,
+	`seller` text,
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE no action,
-	CONSTRAINT "invoices_status_value" CHECK("invoices"."status" in ('draft', 'sent', 'overdue', 'partPaid', 'paid', 'void'))
+	FOREIGN KEY (`origin_id`) REFERENCES `invoices`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "invoices_kind" CHECK("invoices"."kind" in ('invoice', 'creditNote', 'quote', 'repeating')),
+	CONSTRAINT "invoices_status_value" CHECK("invoices"."status" in ('draft', 'sent', 'overdue', 'partPaid', 'paid', 'void')),
+	CONSTRAINT "invoices_quote_outcome" CHECK("invoices"."quote_outcome" in ('accepted', 'declined')),
+	CONSTRAINT "invoices_issue_date" CHECK("invoices"."issue_date" is date("invoices"."issue_date")),
+	CONSTRAINT "invoices_due_date" CHECK("invoices"."due_date" is date("invoices"."due_date")),
+	CONSTRAINT "invoices_number_at_issue" CHECK(("invoices"."status" = 'draft') = ("invoices"."number" is null)),
+	CONSTRAINT "invoices_total" CHECK(typeof("invoices"."total") = 'integer' and "invoices"."total" = "invoices"."subtotal" + "invoices"."tax_total")
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `invoices_number_unique` ON `invoices` (`number`);--> statement-breakpoint
-CREATE INDEX `invoices_status` ON `invoices` (`status`,`due_date`);--> statement-breakpoint
+CREATE INDEX `invoices_status` ON `invoices` (`kind`,`status`,`due_date`);--> statement-breakpoint
 CREATE INDEX `invoices_customer` ON `invoices` (`customer_id`);--> statement-breakpoint
+CREATE INDEX `invoices_origin` ON `invoices` (`origin_id`) WHERE "invoices"."origin_id" is not null;--> statement-breakpoint
+CREATE TABLE `used_numbers` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`prefix` text NOT NULL,
+	`last_no` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `used_numbers_prefix_unique` ON `used_numbers` (`prefix`);--> statement-breakpoint
 CREATE TABLE `payments` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`invoice_id` integer NOT NULL,
 	`date` text NOT NULL,
 	`amount` integer NOT NULL,
 	`transaction_id` integer NOT NULL,
+	`is_transaction_created` integer NOT NULL,
+	`allocations` text NOT NULL,
 	FOREIGN KEY (`invoice_id`) REFERENCES `invoices`(`id`) ON UPDATE no action ON DELETE no action,
-	FOREIGN KEY (`transaction_id`) REFERENCES `transactions`(`id`) ON UPDATE no action ON DELETE no action
+	FOREIGN KEY (`transaction_id`) REFERENCES `transactions`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "payments_date" CHECK("payments"."date" is date("payments"."date")),
+	CONSTRAINT "payments_amount" CHECK(typeof("payments"."amount") = 'integer' and "payments"."amount" <> 0)
 );
 --> statement-breakpoint
-CREATE INDEX `payments_invoice` ON `payments` (`invoice_id`);--> statement-breakpoint
+CREATE INDEX `payments_invoice` ON `payments` (`invoice_id`,`date`,`amount`);--> statement-breakpoint
 CREATE INDEX `payments_transaction` ON `payments` (`transaction_id`);--> statement-breakpoint
+CREATE TABLE `write_offs` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`invoice_id` integer NOT NULL,
+	`date` text NOT NULL,
+	`amount` integer NOT NULL,
+	`reason` text NOT NULL,
+	`category_id` integer NOT NULL,
+	`allocations` text NOT NULL,
+	FOREIGN KEY (`invoice_id`) REFERENCES `invoices`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "write_offs_date" CHECK("write_offs"."date" is date("write_offs"."date")),
+	CONSTRAINT "write_offs_amount" CHECK(typeof("write_offs"."amount") = 'integer' and "write_offs"."amount" > 0),
+	CONSTRAINT "write_offs_reason" CHECK("write_offs"."reason" in ('bankFee', 'badDebt'))
+);
+--> statement-breakpoint
+CREATE INDEX `write_offs_invoice` ON `write_offs` (`invoice_id`);--> statement-breakpoint
 CREATE TABLE `postings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`source` text NOT NULL,
