@@ -63,7 +63,7 @@ export const transactions = sqliteTable(
     index('transactions_date').on(table.date),
     index('transactions_amount').on(table.amount, table.date),
     index('transactions_unconfirmed')
-      .on(table.normPayee)
+      .on(table.normPayee, table.direction, table.status, table.date, table.amount)
       .where(sql`${table.status} <> 'confirmed'`),
     index('transactions_history')
       .on(table.normPayee, table.confirmedAt, table.categoryId)

@@ -1,4 +1,4 @@
-import {and, eq, isNull, sql} from 'drizzle-orm';
+import {and, eq, isNull, or, sql} from 'drizzle-orm';
 import {isInList} from '../../database/bulk';
 import type {Session} from '../../database/database';
 import {reviewItems} from '../../database/schema';
@@ -29,4 +29,25 @@ export async function resolveReviewItems(
       .set({resolvedAt: session.now})
       .where(and(isOpen, isInList(reviewItems.refId, refIds)));
   }
+}
+
+/** Resolves the duplicate items in which one of `transactionIds` is a side, and returns their ids. */
+export async function resolveDuplicateItems(
+  session: Session,
+  transactionIds: number[],
+): Promise<number[]> {
+  const {id, kind, refId, relatedId, resolvedAt} = reviewItems;
+  const isEitherSide = or(isInList(refId, transactionIds), isInList(relatedId, transactionIds));
+  const rows = await session.db
+    .update(reviewItems)
+    .set({resolvedAt: session.now})
+    .where(and(eq(kind, 'duplicate'), isNull(resolvedAt), isEitherSide))
+    .returning({id});
+  return rows.map(row => row.id);
+}
+
+/** Reopens resolved items, apart from those whose record has a newer open item of that kind. */
+export async function reopenReviewItems(session: Session, itemIds: number[]): Promise<void> {
+  await session.db.run(sql`update or ignore ${reviewItems} set resolved_at = null
+    where ${isInList(reviewItems.id, itemIds)}`);
 }

@@ -1,8 +1,8 @@
-import {and, eq, gt, isNull, or} from 'drizzle-orm';
+import {and, gt} from 'drizzle-orm';
 import {isInList} from '../../database/bulk';
 import type {Session} from '../../database/database';
-import {receipts, reviewItems, transactions} from '../../database/schema';
-import {openReviewItems, resolveReviewItems} from '../inbox/reviewItems';
+import {receipts, transactions} from '../../database/schema';
+import {openReviewItems, resolveDuplicateItems, resolveReviewItems} from '../inbox/reviewItems';
 import {replacePostings} from '../ledger/storePostings';
 import type {ReferenceData} from '../settings/referenceData';
 import {assertTransactionsUnlocked} from './storeTransactions';
@@ -22,7 +22,7 @@ export async function removeTransactions(
   reference: ReferenceData,
   ids: number[],
 ): Promise<void> {
-  const {db, now} = session;
+  const {db} = session;
   await assertTransactionsUnlocked(session, reference, ids);
   const linkedRows = await db
     .select({id: transactions.id})
@@ -44,11 +44,7 @@ export async function removeTransactions(
   );
 
   await resolveReviewItems(session, 'lowConfidence', ids);
-  const isEitherSide = or(isInList(reviewItems.refId, ids), isInList(reviewItems.relatedId, ids));
-  await db
-    .update(reviewItems)
-    .set({resolvedAt: now})
-    .where(and(eq(reviewItems.kind, 'duplicate'), isNull(reviewItems.resolvedAt), isEitherSide));
+  await resolveDuplicateItems(session, ids);
 
   await replacePostings(session, 'transaction', ids, []);
   await db.delete(transactions).where(isInList(transactions.id, ids));

@@ -64,6 +64,24 @@ export function createTransactionRecord(input: NewTransaction, now: string): Tra
   };
 }
 
+/** Sets the readable payee and the note. A bank line keeps its original text, which rules match. */
+export function setPayee(
+  record: TransactionRecord,
+  displayPayee: string,
+  note = record.note,
+): TransactionRecord {
+  const isRetyped = !record.isBankLine && displayPayee !== record.displayPayee;
+  const payee = isRetyped ? displayPayee : record.payee;
+  return {
+    ...record,
+    payee,
+    displayPayee,
+    normPayee: isRetyped ? parsePayee(payee).normPayee : record.normPayee,
+    note,
+    searchText: createSearchText(payee, displayPayee, note),
+  };
+}
+
 /** Sets the category, removes any split, and recomputes default tax. The status is unchanged. */
 export function setCategory(
   reference: ReferenceData,

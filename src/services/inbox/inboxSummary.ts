@@ -1,0 +1,34 @@
+import {sql} from 'drizzle-orm';
+import type {Session} from '../../database/database';
+import {IsoDate, addMonths, getMonthRange} from '../../utils/dates';
+import {MonthProfit, getMonthlyProfit, sumPostings} from '../ledger/ledgerTotals';
+import {sumTransactions} from '../transactions/listTransactions';
+
+const TREND_MONTH_COUNT = 6;
+
+export interface InboxSummary {
+  /** Cash-basis figures, ending with the month that the summary reports. */
+  months: MonthProfit[];
+  owedAmount: number;
+  /** The reported month's transactions whose category was applied automatically. */
+  automaticCount: number;
+  hasTransactions: boolean;
+}
+
+/**
+ * Reports the latest month that has a transaction, up to today. Statements arrive after their month
+ * has ended, when the current month would show only zeros.
+ */
+export async function loadInboxSummary(session: Session): Promise<InboxSummary> {
+  const [latestDate] = await session.db.get<[IsoDate | null]>(
+    sql`select max(date) from transactions where date <= ${getMonthRange(session.today).to}`,
+  );
+  const dateRange = getMonthRange(latestDate ?? session.today);
+  const from = addMonths(dateRange.from, 1 - TREND_MONTH_COUNT);
+  return {
+    months: await getMonthlyProfit(session, 'cash', {from, to: dateRange.to}),
+    owedAmount: await sumPostings(session, {basis: 'accrual', ledgers: ['receivables']}),
+    automaticCount: (await sumTransactions(session, {dateRange, status: 'suggested'})).count,
+    hasTransactions: latestDate !== null,
+  };
+}

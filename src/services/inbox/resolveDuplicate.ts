@@ -1,0 +1,111 @@
+import {eq} from 'drizzle-orm';
+import type {Database} from '../../database/database';
+import {reviewItems} from '../../database/schema';
+import type {TransactionRecord} from '../../types';
+import {ReferenceData, loadReferenceData} from '../settings/referenceData';
+import {loadTransaction} from '../transactions/loadTransactions';
+import {removeTransactions} from '../transactions/removeTransactions';
+import {storeTransactions} from '../transactions/storeTransactions';
+import {calculateCategoryTax} from '../transactions/tax';
+import {setPayee} from '../transactions/transactionRecord';
+import {releaseOtherSides} from '../transactions/transfers';
+import {Change, restoreReceiptLinks} from '../transactions/undoChange';
+import {resolveDuplicateItems} from './reviewItems';
+
+export class UnmergeableError extends Error {
+  constructor(ids: number[]) {
+    super(`Transactions ${ids.join(' and ')} are both linked to invoice payments`);
+  }
+}
+
+const STATUS_RANKS = {uncategorised: 0, suggested: 1, confirmed: 2};
+
+function isLinked(record: TransactionRecord): boolean {
+  return record.linkedAmount > 0 || record.transferId !== null;
+}
+
+/** Returns the pair with the record to keep first: a linked one, or else a bank line. */
+function orderByPrecedence(
+  earlier: TransactionRecord,
+  later: TransactionRecord,
+): [TransactionRecord, TransactionRecord] {
+  const getRank = (record: TransactionRecord): number =>
+    4 * Number(record.linkedAmount > 0) + 2 * Number(isLinked(record)) + Number(record.isBankLine);
+  return getRank(later) > getRank(earlier) ? [later, earlier] : [earlier, later];
+}
+
+/** Returns whether the pair can become one transaction without losing a payment. */
+export function isMergeable(left: TransactionRecord, right: TransactionRecord): boolean {
+  return left.linkedAmount === 0 || right.linkedAmount === 0;
+}
+
+/** Returns `kept` with the category and the most specific tax of the two records. */
+function mergeAllocation(
+  reference: ReferenceData,
+  kept: TransactionRecord,
+  removed: TransactionRecord,
+): TransactionRecord {
+  if (isLinked(kept)) {
+    return kept;
+  }
+  const isRemovedBetter = STATUS_RANKS[removed.status] > STATUS_RANKS[kept.status];
+  const [source, other] = isRemovedBetter ? [removed, kept] : [kept, removed];
+  const {categoryId, splits, status, confirmedAt, suggestion} = source;
+  const isOtherTaxBetter =
+    source.taxSource === 'default' && other.taxSource !== 'default' && splits.length === 0;
+  const category = categoryId === null ? null : reference.categories.get(categoryId);
+  const {taxCodeId, taxAmount, taxSource, isTaxPosted} = isOtherTaxBetter
+    ? calculateCategoryTax(reference, category ?? null, kept.amount, other)
+    : source;
+  const tax = {taxCodeId, taxAmount, taxSource, isTaxPosted};
+  return {...kept, ...tax, categoryId, splits, status, confirmedAt, suggestion};
+}
+
+function mergeRecords(
+  reference: ReferenceData,
+  kept: TransactionRecord,
+  removed: TransactionRecord,
+): TransactionRecord {
+  const {payee, normPayee, isBankLine, fitid} =
+    !kept.isBankLine && removed.isBankLine ? removed : kept;
+  const notes = new Set([kept.note, removed.note].filter(note => note !== ''));
+  const merged = {
+    ...mergeAllocation(reference, kept, removed),
+    payee,
+    normPayee,
+    isBankLine,
+    fitid: fitid ?? removed.fitid,
+    receiptId: kept.receiptId ?? removed.receiptId,
+    // The result belongs to no import, so undoing the import cannot delete what the user entered.
+    importBatchId: null,
+  };
+  return setPayee(merged, kept.displayPayee, [...notes].join('\n'));
+}
+
+/** Merges a duplicate pair into one transaction that has its receipt, notes, category and FITID. */
+export function mergeDuplicates(database: Database, ids: [number, number]): Promise<Change> {
+  return database.write(async session => {
+    const reference = await loadReferenceData(session);
+    const [kept, removed] = orderByPrecedence(
+      await loadTransaction(session, Math.min(...ids)),
+      await loadTransaction(session, Math.max(...ids)),
+    );
+    if (!isMergeable(kept, removed)) {
+      throw new UnmergeableError(ids);
+    }
+    const merged = {...mergeRecords(reference, kept, removed), editedAt: session.now};
+    const resolvedItemIds = await resolveDuplicateItems(session, [removed.id]);
+    const otherSides = await releaseOtherSides(session, reference, [removed]);
+    await removeTransactions(session, reference, [removed.id]);
+    await storeTransactions(session, reference, [merged]);
+    await restoreReceiptLinks(session, [merged]);
+    return {changedCount: 2, previousRecords: [kept, removed, ...otherSides], resolvedItemIds};
+  });
+}
+
+export function keepDuplicates(database: Database, itemId: number): Promise<Change> {
+  return database.write(async ({db, now}) => {
+    await db.update(reviewItems).set({resolvedAt: now}).where(eq(reviewItems.id, itemId));
+    return {changedCount: 0, previousRecords: [], resolvedItemIds: [itemId]};
+  });
+}

@@ -1,0 +1,112 @@
+// Actions on a selection. Each skips the transactions that it cannot apply to, and can be undone.
+import type {Database, Session} from '../../database/database';
+import type {TransactionRecord} from '../../types';
+import {splitIntoChunks} from '../../utils/collections';
+import {ProgressOptions, reportProgress} from '../../utils/progress';
+import {recategoriseSimilarPayees} from '../categorisation/recategorise';
+import {resolveDuplicateItems} from '../inbox/reviewItems';
+import {isDateLocked} from '../settings/lockDate';
+import {ReferenceData, loadReferenceData} from '../settings/referenceData';
+import {loadTransactions} from './loadTransactions';
+import {removeTransactions} from './removeTransactions';
+import {storeTransactions} from './storeTransactions';
+import {confirmRecord, setCategory} from './transactionRecord';
+import {releaseOtherSides} from './transfers';
+import type {Change} from './undoChange';
+
+const RECORDS_PER_CHUNK = 500;
+
+/** Returns whether the user can choose the category of `record` without opening the editor. */
+function isCategorisable({business}: ReferenceData, record: TransactionRecord): boolean {
+  return (
+    !isDateLocked(business, record.date) &&
+    record.transferId === null &&
+    record.linkedAmount < record.amount
+  );
+}
+
+/**
+ * Confirms each of `ids` in the category that `chooseCategoryId` returns, or skips it on null.
+ * The confirmations then apply to unconfirmed transactions of the same and similar payees.
+ */
+export async function confirmCategories(
+  session: Session,
+  reference: ReferenceData,
+  ids: number[],
+  chooseCategoryId: (record: TransactionRecord) => number | null,
+  options: ProgressOptions = {},
+): Promise<Change> {
+  const previousRecords: TransactionRecord[] = [];
+  for (const [index, chunk] of splitIntoChunks(ids, RECORDS_PER_CHUNK).entries()) {
+    await reportProgress(options, (index * RECORDS_PER_CHUNK) / ids.length);
+    const confirmedRecords: TransactionRecord[] = [];
+    for (const record of await loadTransactions(session, chunk)) {
+      const categoryId = isCategorisable(reference, record) ? chooseCategoryId(record) : null;
+      if (categoryId !== null) {
+        const editedAt = categoryId === record.categoryId ? record.editedAt : session.now;
+        const editedRecord = {...setCategory(reference, record, categoryId), editedAt};
+        confirmedRecords.push(confirmRecord(editedRecord, session.now));
+        previousRecords.push(record);
+      }
+    }
+    await storeTransactions(session, reference, confirmedRecords);
+  }
+  const normPayees = previousRecords.map(record => record.normPayee);
+  const followingRecords = await recategoriseSimilarPayees(session, reference, normPayees);
+  return {
+    changedCount: previousRecords.length,
+    previousRecords: previousRecords.concat(followingRecords),
+    resolvedItemIds: [],
+  };
+}
+
+export function categoriseTransactions(
+  database: Database,
+  {ids, categoryId}: {ids: number[]; categoryId: number},
+  options?: ProgressOptions,
+): Promise<Change> {
+  return database.write(async session =>
+    confirmCategories(session, await loadReferenceData(session), ids, () => categoryId, options),
+  );
+}
+
+/** Confirms the applied category of each transaction, or else its suggestion. */
+export function confirmTransactions(
+  database: Database,
+  ids: number[],
+  options?: ProgressOptions,
+): Promise<Change> {
+  return database.write(async session => {
+    const reference = await loadReferenceData(session);
+    const chooseCategoryId = ({
+      status,
+      categoryId,
+      suggestion,
+    }: TransactionRecord): number | null => {
+      const suggested = suggestion && reference.categories.get(suggestion.categoryId);
+      const suggestedId = suggested && !suggested.archived ? suggested.id : null;
+      return status === 'confirmed' ? null : (categoryId ?? suggestedId);
+    };
+    return confirmCategories(session, reference, ids, chooseCategoryId, options);
+  });
+}
+
+/** Deletes transactions, apart from locked ones and those that pay an invoice. */
+export function deleteTransactions(database: Database, ids: number[]): Promise<Change> {
+  return database.write(async session => {
+    const reference = await loadReferenceData(session);
+    const records = (await loadTransactions(session, ids)).filter(
+      record => record.linkedAmount === 0 && !isDateLocked(reference.business, record.date),
+    );
+    const deletedIds = records.map(record => record.id);
+    const transferIds = records.flatMap(record => record.transferId ?? []);
+    const resolvedItemIds = await resolveDuplicateItems(session, deletedIds.concat(transferIds));
+    const otherSides = await releaseOtherSides(session, reference, records);
+    await removeTransactions(session, reference, deletedIds);
+    return {
+      changedCount: records.length,
+      previousRecords: records.concat(otherSides),
+      resolvedItemIds,
+    };
+  });
+}
