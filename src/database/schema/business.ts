@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {check, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {check, integer, sqliteTable, text, uniqueIndex} from 'drizzle-orm/sqlite-core';
 import {isCalendarDate, isEnumValue, isInteger} from './columns';
 
 export const business = sqliteTable(
@@ -89,4 +89,24 @@ export const categories = sqliteTable(
     defaultTaxCodeId: integer('default_tax_code_id').references(() => taxCodes.id),
   },
   table => [check('categories_type', isEnumValue(table.type))],
+);
+
+/** A statement's closing balance that the books agreed with when the user marked it. */
+export const reconciliations = sqliteTable(
+  'reconciliations',
+  {
+    id: integer('id').primaryKey({autoIncrement: true}),
+    accountId: integer('account_id')
+      .notNull()
+      .references(() => accounts.id, {onDelete: 'cascade'}),
+    date: text('date').notNull(),
+    /** The balance at the end of `date`; negative when money is owed. */
+    balance: integer('balance').notNull(),
+    createdAt: text('created_at').notNull(),
+  },
+  table => [
+    uniqueIndex('reconciliations_account_date').on(table.accountId, table.date),
+    check('reconciliations_date', isCalendarDate(table.date)),
+    check('reconciliations_balance', isInteger(table.balance)),
+  ],
 );
