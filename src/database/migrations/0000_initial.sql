@@ -58,6 +58,18 @@ CREATE TABLE `categories` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `categories_key_unique` ON `categories` (`key`);--> statement-breakpoint
+CREATE TABLE `reconciliations` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`account_id` integer NOT NULL,
+	`date` text NOT NULL,
+	`balance` integer NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "reconciliations_date" CHECK("reconciliations"."date" is date("reconciliations"."date")),
+	CONSTRAINT "reconciliations_balance" CHECK(typeof("reconciliations"."balance") = 'integer')
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `reconciliations_account_date` ON `reconciliations` (`account_id`,`date`);--> statement-breakpoint
 CREATE TABLE `tax_codes` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`code` text NOT NULL,
