@@ -2,9 +2,9 @@
 import {sql} from 'drizzle-orm';
 import {isInList, selectRows} from '../../database/bulk';
 import type {Session} from '../../database/database';
-import {customers, invoices, postings, transactions} from '../../database/schema';
+import {postings, transactions} from '../../database/schema';
 import type {Posting} from '../../types';
-import {POSTINGS_WITH_PARTIES} from '../ledger/ledgerTotals';
+import {DOCUMENT_NUMBER, PARTY_NAME, POSTINGS_WITH_PARTIES} from '../ledger/ledgerTotals';
 import {SOURCE_LABELS} from '../ledger/sourceLabels';
 
 export interface JournalLine extends Omit<Posting, 'basis' | 'invoiceId'> {
@@ -33,9 +33,9 @@ export function loadJournalLines(session: Session, postingIds: number[]): Promis
       accountId: postings.accountId,
       categoryId: postings.categoryId,
       taxCodeId: postings.taxCodeId,
-      name: sql<string>`coalesce(${customers.name}, ${transactions.displayPayee}, '')`,
+      name: PARTY_NAME,
       note: sql<string>`coalesce(${transactions.note}, '')`,
-      invoiceNumber: invoices.number,
+      invoiceNumber: DOCUMENT_NUMBER,
     },
     sql`${POSTINGS_WITH_PARTIES} where ${isInList(postings.id, postingIds)}
       order by ${JOURNAL_ORDER}`,

@@ -1,10 +1,10 @@
 import {sql} from 'drizzle-orm';
 import {selectRows} from '../../database/bulk';
 import type {Session} from '../../database/database';
-import {customers, invoices, postings, transactions} from '../../database/schema';
+import {postings, transactions} from '../../database/schema';
 import type {Posting} from '../../types';
 import type {IsoDate} from '../../utils/dates';
-import {POSTINGS_WITH_PARTIES} from './ledgerTotals';
+import {DOCUMENT_ID, DOCUMENT_NUMBER, PARTY_NAME, POSTINGS_WITH_PARTIES} from './ledgerTotals';
 import {PostingFilter, createPostingCondition} from './postingFilter';
 
 /** One record's part in a figure. */
@@ -19,6 +19,7 @@ export interface LedgerEntry {
   normPayee: string | null;
   categoryId: number | null;
   accountId: number | null;
+  /** The invoice or credit note that shows this entry. */
   invoiceId: number | null;
   invoiceNumber: string | null;
 }
@@ -30,7 +31,7 @@ export interface EntryPage {
 }
 
 const ORDERS = {
-  newest: sql`${postings.date} desc, ${postings.sourceId} desc`,
+  newest: sql`${postings.date} desc, ${postings.sourceId} desc, ${postings.source}`,
   largestDebit: sql`sum(${postings.amount}) desc`,
   largestCredit: sql`sum(${postings.amount})`,
 };
@@ -48,12 +49,12 @@ export function listLedgerEntries(
       sourceId: postings.sourceId,
       date: postings.date,
       amount: sql<number>`sum(${postings.amount})`,
-      name: sql<string>`coalesce(${customers.name}, ${transactions.displayPayee}, '')`,
+      name: PARTY_NAME,
       normPayee: sql<string | null>`${transactions.normPayee}`,
       categoryId: sql<number | null>`min(${postings.categoryId})`,
       accountId: postings.accountId,
-      invoiceId: postings.invoiceId,
-      invoiceNumber: invoices.number,
+      invoiceId: DOCUMENT_ID,
+      invoiceNumber: DOCUMENT_NUMBER,
     },
     sql`${POSTINGS_WITH_PARTIES} where ${createPostingCondition(filter)}
       group by ${postings.date}, ${postings.sourceId}, ${postings.source}

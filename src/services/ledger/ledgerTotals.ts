@@ -100,6 +100,16 @@ export const POSTINGS_WITH_PARTIES = sql`${postings}
   left join ${invoices} on ${invoices.id} = ${postings.invoiceId}
   left join ${customers} on ${customers.id} = ${invoices.customerId}`;
 
+/** In POSTINGS_WITH_PARTIES, the payee or the customer; empty for an opening balance. */
+export const PARTY_NAME = sql<string>`coalesce(${customers.name}, ${transactions.displayPayee}, '')`;
+
+/** In POSTINGS_WITH_PARTIES, the credit note that a posting records or voids, or else its invoice. */
+export const DOCUMENT_ID = sql<number | null>`iif(${postings.source} in ('creditNote', 'void'),
+  ${postings.sourceId}, ${postings.invoiceId})`;
+
+export const DOCUMENT_NUMBER = sql<string | null>`(select document.number
+  from ${invoices} as document where document.id = ${DOCUMENT_ID})`;
+
 /** Returns one total for each payee and for each invoiced customer. */
 export function sumPostingsByParty(session: Session, filter: PostingFilter): Promise<PartyTotal[]> {
   return selectRows(

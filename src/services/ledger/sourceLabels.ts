@@ -5,7 +5,7 @@ export const SOURCE_LABELS: Record<Posting['source'], string> = {
   transaction: 'Transaction',
   openingBalance: 'Opening balance',
   invoice: 'Invoice',
-  void: 'Voided invoice',
+  void: 'Voided',
   payment: 'Payment',
   creditNote: 'Credit note',
   writeOff: 'Write-off',

@@ -2,7 +2,7 @@ import {sumBy} from '../../utils/collections';
 import {PALETTE} from '../../utils/palette';
 import type {DonutChartData} from '../../types/chartData';
 import type {PostingFilter} from '../ledger/postingFilter';
-import type {Figure, FigureSource, ReportRow} from './report';
+import type {Figure, ReportRow} from './report';
 
 export const AMOUNT_COLUMNS = ['Amount'];
 export const DONUT_SLICE_COUNT = 5;
@@ -68,8 +68,4 @@ export function createDonut(rows: ReportRow[]): DonutChartData {
     value: sumBy(otherRows, getFirstAmount),
   };
   return {kind: 'donut', slices: otherRows.length > 0 ? [...slices, otherSlice] : slices};
-}
-
-export function createInvoicesSource(asOf: string, invoiceIds: number[]): FigureSource | null {
-  return invoiceIds.length === 0 ? null : {kind: 'openInvoices', asOf, invoiceIds};
 }
