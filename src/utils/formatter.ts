@@ -73,7 +73,12 @@ function memoise<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Va
  * separator unless it could be a thousands separator, because some keypads offer only one of them.
  */
 function parseLocalDecimal(text: string, decimalSeparator: string): string | null {
-  const compactText = text.replace(/[\s'’]/g, '').replace('−', '-');
+  const compactText = text
+    .replace(/[\s'’٬]/g, '')
+    .replace('−', '-')
+    .replace('٫', decimalSeparator)
+    // Arabic and Persian keypads type their own digits, whose code points end in their value.
+    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16));
   const pointText =
     decimalSeparator === ','
       ? compactText.replace(/[.,]/g, separator => (separator === ',' ? '.' : ','))
@@ -89,7 +94,12 @@ export function createFormatter(locale: string, currency: string): Formatter {
   const minorDigits = getMinorDigits(currency);
   const decimalSeparator = new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
   const getDateFormat = memoise(
-    (style: DateStyle) => new Intl.DateTimeFormat(locale, {...DATE_STYLES[style], timeZone: 'UTC'}),
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(locale, {
+        ...DATE_STYLES[style],
+        calendar: 'gregory',
+        timeZone: 'UTC',
+      }),
   );
   const getCurrencyFormat = memoise((digits: number) => createNumberFormat(digits, 'currency'));
   const getDecimalFormat = memoise((digits: number) => createNumberFormat(digits, 'decimal'));
@@ -102,9 +112,11 @@ export function createFormatter(locale: string, currency: string): Formatter {
   function formatMoney(amount: number, options: MoneyOptions = {}): string {
     const getFormat = options.hideSymbol ? getDecimalFormat : getCurrencyFormat;
     const magnitude = Number(formatDecimal(Math.abs(amount), minorDigits));
-    const positiveSign = options.showPlus && amount > 0 ? '+' : '';
+    const isShownAsZero = options.isRounded ? magnitude < 0.5 : amount === 0;
+    const positiveSign = options.showPlus ? '+' : '';
     const sign = amount < 0 ? '−' : positiveSign;
-    return sign + getFormat(options.isRounded ? 0 : minorDigits).format(magnitude);
+    const text = getFormat(options.isRounded ? 0 : minorDigits).format(magnitude);
+    return isShownAsZero ? text : sign + text;
   }
 
   function formatDecimalInput(decimal: string): string {
@@ -139,7 +151,7 @@ export function createFormatter(locale: string, currency: string): Formatter {
     return `${firstMonth} – ${formatDate(to, 'shortMonthYear')}`;
   }
 
-  const currencySymbol = formatMoney(0, {isRounded: true}).replace(/[\d\s]/g, '');
+  const currencySymbol = formatMoney(0, {isRounded: true}).replace(/[\p{Nd}\p{Cf}\s]/gu, '');
   return {
     minorDigits,
     currencySymbol,

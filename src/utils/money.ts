@@ -68,7 +68,7 @@ export function convertRateToPercent(ratePermille: string): string {
   return new Big(ratePermille).div(10).toFixed();
 }
 
-/** Converts an unsigned decimal such as "12.5", with at most `minorDigits` decimals, to minor units. */
+/** Converts a decimal such as "-12.5", with at most `minorDigits` decimals, to minor units. */
 export function parseMinorUnits(decimal: string, minorDigits: number): number {
   const [whole = '', fraction = ''] = decimal.split('.');
   if (fraction.length > minorDigits) {

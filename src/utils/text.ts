@@ -1,12 +1,15 @@
 const NON_ASCII = /[^ -~]/;
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Returns `text` in lower case without accents, for comparison and search. */
 export function foldText(text: string): string {
-  const lowerCase = text.toLowerCase();
-  return NON_ASCII.test(lowerCase)
-    ? lowerCase.normalize('NFKD').replace(COMBINING_MARKS, '').replaceAll('ß', 'ss').normalize()
-    : lowerCase;
+  if (!NON_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
+  // Decomposition comes first because it can produce capitals, such as "TM" from "™".
+  const lowerCase = text.normalize('NFKD').toLowerCase();
+  return lowerCase.replace(COMBINING_MARKS, '').replaceAll('ß', 'ss').normalize();
 }
 
 /** Returns a count with its noun: "1 transaction", "1,200 transactions". */
@@ -31,6 +34,7 @@ export function sanitiseFileName(name: string): string {
     characters
       .slice(0, 60)
       .join('')
-      .replace(/[. ]+$/, '') || 'file'
+      .replace(/[. ]+$/, '')
+      .replace(WINDOWS_DEVICE_NAME, '$1_') || 'file'
   );
 }
