@@ -1,0 +1,56 @@
+import {ProgressOptions, reportProgress} from '../../utils/progress';
+
+const ITEMS_PER_CHUNK = 1000;
+
+/** Calls `visit` for each item, and yields to the interface between chunks of them. */
+export async function visitWithProgress<T>(
+  items: readonly T[],
+  options: ProgressOptions,
+  visit: (item: T, index: number) => void,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += ITEMS_PER_CHUNK) {
+    await reportProgress(options, start / items.length);
+    items
+      .slice(start, start + ITEMS_PER_CHUNK)
+      .forEach((item, offset) => visit(item, start + offset));
+  }
+}
+
+/** Returns `compute` with a cache that lives as long as the returned function. */
+export function memoise<Value extends {} | null>(
+  compute: (text: string) => Value,
+): (text: string) => Value {
+  const cache = new Map<string, Value>();
+  return text => {
+    let value = cache.get(text);
+    if (value === undefined) {
+      value = compute(text);
+      cache.set(text, value);
+    }
+    return value;
+  };
+}
+
+export function countWhere<T>(items: readonly T[], predicate: (item: T) => unknown): number {
+  return items.filter(predicate).length;
+}
+
+/** Returns the first of the items with the highest score. */
+export function findBest<T>(items: readonly T[], getScore: (item: T) => number): T | undefined {
+  let best: T | undefined;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = getScore(item);
+    if (score > bestScore) {
+      best = item;
+      bestScore = score;
+    }
+  }
+  return best;
+}
+
+export function findMostFrequent<T>(values: readonly T[]): T | undefined {
+  const counts = new Map<T, number>();
+  values.forEach(value => counts.set(value, (counts.get(value) ?? 0) + 1));
+  return findBest([...counts], ([, count]) => count)?.[0];
+}
