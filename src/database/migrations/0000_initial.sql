@@ -92,6 +92,41 @@ CREATE TABLE `import_batches` (
 	CONSTRAINT "import_batches_format" CHECK("import_batches"."format" in ('csv', 'ofx', 'qif'))
 );
 --> statement-breakpoint
+CREATE TABLE `import_layouts` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`account_id` integer NOT NULL,
+	`layout_key` text NOT NULL,
+	`answers` text NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `import_layouts_key` ON `import_layouts` (`account_id`,`layout_key`);--> statement-breakpoint
+CREATE TABLE `import_statements` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`import_batch_id` integer NOT NULL,
+	`account_id` integer NOT NULL,
+	`account_label` text NOT NULL,
+	`first_date` text NOT NULL,
+	`last_date` text NOT NULL,
+	`closing_balance` integer,
+	`closing_date` text,
+	`opening_change` text,
+	FOREIGN KEY (`import_batch_id`) REFERENCES `import_batches`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "import_statements_closing_date" CHECK("import_statements"."closing_date" is date("import_statements"."closing_date"))
+);
+--> statement-breakpoint
+CREATE INDEX `import_statements_batch` ON `import_statements` (`import_batch_id`);--> statement-breakpoint
+CREATE TABLE `matched_bank_lines` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`transaction_id` integer NOT NULL,
+	`import_batch_id` integer NOT NULL,
+	`date` text NOT NULL,
+	`norm_payee` text NOT NULL,
+	FOREIGN KEY (`import_batch_id`) REFERENCES `import_batches`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `matched_bank_lines_transaction` ON `matched_bank_lines` (`transaction_id`);--> statement-breakpoint
 CREATE TABLE `customers` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`name` text NOT NULL,
