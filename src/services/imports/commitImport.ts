@@ -9,6 +9,7 @@ import {
 import type {TransactionRecord} from '../../types';
 import {requireValue, splitIntoChunks} from '../../utils/collections';
 import {ProgressOptions, reportProgress} from '../../utils/progress';
+import {DepositLink, linkDeposit} from '../invoices/payments';
 import {attachObviousReceipts} from '../receipts/autoMatch';
 import {getAccount, storeAccount} from '../settings/accounts';
 import {isDateLocked} from '../settings/lockDate';
@@ -122,7 +123,7 @@ async function mergeTypedTransactions(commit: Commit): Promise<number> {
   return pairs.length;
 }
 
-/** Stores the included `rows`, with the other sides of their transfers. */
+/** Stores the included `rows`, with their payments and the other sides of their transfers. */
 async function storeRows(
   commit: Commit,
   rows: PreviewRow[],
@@ -134,14 +135,19 @@ async function storeRows(
   const idsByRowIndex: number[] = [];
   rows.forEach((row, offset) => (idsByRowIndex[row.index] = firstId + offset));
   const transferIdsByOtherId = new Map<number, number>();
+  const depositLinks: DepositLink[] = [];
   let uncategorisedCount = 0;
 
   function createRecord(row: PreviewRow): TransactionRecord {
     const id = requireValue(idsByRowIndex[row.index], 'The id of a row');
     const record = createImportedRecord(reference, row, {id, importBatchId, now});
     const link = getAcceptedLink(preview, row, choices);
-    if (link?.kind !== 'transfer') {
-      uncategorisedCount += link === null && record.status === 'uncategorised' ? 1 : 0;
+    if (link === null) {
+      uncategorisedCount += record.status === 'uncategorised' ? 1 : 0;
+      return record;
+    }
+    if (link.kind === 'invoice') {
+      depositLinks.push({transactionId: id, invoiceId: link.invoiceId, amount: link.amount});
       return record;
     }
     if (link.otherTransactionId !== undefined) {
@@ -165,7 +171,10 @@ async function storeRows(
       ),
     );
   }
-  return {uncategorisedCount, paymentCount: 0};
+  for (const depositLink of depositLinks) {
+    await linkDeposit(session, reference, depositLink);
+  }
+  return {uncategorisedCount, paymentCount: depositLinks.length};
 }
 
 /** Writes a preview to the books in one SQL transaction. Cancelling leaves them as they were. */

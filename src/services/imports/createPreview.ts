@@ -6,6 +6,7 @@ import {DateRange, IsoDate, getDayNumber} from '../../utils/dates';
 import {parsePayee} from '../../utils/payee';
 import {ProgressOptions, createPhaseOptions} from '../../utils/progress';
 import {createCategoriser} from '../categorisation/categoriser';
+import {matchDepositsToInvoices} from '../invoices/matchDeposits';
 import {getAccount} from '../settings/accounts';
 import {isDateLocked} from '../settings/lockDate';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
@@ -103,6 +104,20 @@ async function describeAccount(
   };
 }
 
+async function linkInvoices(session: Session, rows: PreviewRow[]): Promise<void> {
+  const depositRows = rows.filter(row => row.source.amount > 0 && row.link === null);
+  const deposits = depositRows.map(({source: {date, amount, payee, note}}) => ({
+    date,
+    amount,
+    payee: note === '' ? payee : `${payee} ${note}`,
+  }));
+  const matches = await matchDepositsToInvoices(session, deposits);
+  depositRows.forEach((row, index) => {
+    const match = matches[index];
+    row.link = match ? {kind: 'invoice', ...match} : null;
+  });
+}
+
 async function suggestCategories(
   session: Session,
   reference: ReferenceData,
@@ -162,6 +177,10 @@ export function createImportPreview(
     const newRows = datedRows.filter(({row}) => isIncludedByDefault(row));
     const scopes = accounts.map(({account, range}) => ({accountId: account.id, range}));
     await linkTransfers(session, reference, newRows, scopes);
+    await linkInvoices(
+      session,
+      newRows.map(({row}) => row),
+    );
     await suggestCategories(session, reference, rows, createPhaseOptions(options, 0.8, 1));
     return {format: statement.format, accounts, rows, rejectedRows: statement.rejectedRows};
   });

@@ -16,6 +16,7 @@ const SCORES = {
   unnamedPair: 50,
   unnamedMoney: 40,
   foreignAmount: 30,
+  otherwiseNamedMoney: 25,
   unnamedInteger: 20,
   /** Bonuses. */
   booksCurrency: 14,
@@ -52,6 +53,21 @@ function countNonZero(column: ColumnProfile): number {
   return countWhere(column.amounts, Boolean);
 }
 
+function looksLikeMoney({tokens}: ColumnProfile): boolean {
+  return tokens.some(({digits, affixes}) => /[.,]/.test(digits) || affixes.sign !== 0);
+}
+
+function canHoldAmounts(column: ColumnProfile): boolean {
+  const {kind, role} = column;
+  if (role === 'debit' || role === 'credit') {
+    return kind === 'number' || kind === 'empty';
+  }
+  if (kind !== 'number' || role === 'balance' || role === 'fee') {
+    return false;
+  }
+  return role === null || role === 'amount' || role === 'foreignAmount' || looksLikeMoney(column);
+}
+
 function hasNegatives(column: ColumnProfile): boolean {
   return column.tokens.some(token => token.affixes.sign === -1);
 }
@@ -86,7 +102,7 @@ function findDirectionColumn(profile: TableProfile, amountColumn: ColumnProfile)
 }
 
 function scoreSingleColumn(column: ColumnProfile, currency: string): number {
-  const {role, heading, tokens} = column;
+  const {role, heading} = column;
   if (role === 'amount') {
     const mark = findCurrencyMark(heading);
     if (isOtherCurrency(mark, currency)) {
@@ -101,8 +117,10 @@ function scoreSingleColumn(column: ColumnProfile, currency: string): number {
   if (role === 'foreignAmount') {
     return SCORES.foreignAmount;
   }
-  const looksLikeMoney = tokens.some(({digits, affixes}) => /[.,]/.test(digits) || affixes.sign);
-  return looksLikeMoney ? SCORES.unnamedMoney : SCORES.unnamedInteger;
+  if (role !== null) {
+    return SCORES.otherwiseNamedMoney;
+  }
+  return looksLikeMoney(column) ? SCORES.unnamedMoney : SCORES.unnamedInteger;
 }
 
 function listSingleCandidates(
@@ -169,11 +187,7 @@ function createPairCandidate(
 
 function listCandidates(profile: TableProfile, currency: string): Candidate[] {
   const moneyColumns = profile.columns
-    .filter(({kind, role}) => {
-      const isSide = role === 'debit' || role === 'credit';
-      const canBeAmount = role === null || role === 'amount' || role === 'foreignAmount';
-      return isSide ? kind === 'number' || kind === 'empty' : canBeAmount && kind === 'number';
-    })
+    .filter(canHoldAmounts)
     .sort((left, right) => Number(left.role === null) - Number(right.role === null))
     .slice(0, MAX_NUMBER_COLUMNS)
     .sort((left, right) => left.index - right.index);

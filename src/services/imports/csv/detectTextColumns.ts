@@ -1,9 +1,9 @@
 import {sumBy} from '../../../utils/collections';
-import {findBest} from '../iteration';
+import {countWhere, findBest} from '../iteration';
 import {isCurrencyCode} from '../parsing/currencies';
 import type {ColumnMapping} from '../statement';
 import type {ColumnProfile, TableProfile} from './profileColumns';
-import type {ColumnRole} from './vocabulary';
+import {ColumnRole, findDirection} from './vocabulary';
 
 export type TextColumns = Pick<ColumnMapping, 'counterparties' | 'descriptions' | 'notes'>;
 
@@ -12,6 +12,10 @@ const MIN_CONSTANT_ROW_COUNT = 3;
 
 function isConstant({texts}: ColumnProfile): boolean {
   return texts.length >= MIN_CONSTANT_ROW_COUNT && new Set(texts).size === 1;
+}
+
+function namesPaymentTypes({texts}: ColumnProfile): boolean {
+  return countWhere(texts, text => !text.includes(' ') && findDirection(text)) > texts.length * 0.8;
 }
 
 /** Descriptions are long and varied; types and account names repeat, and references are digits. */
@@ -29,7 +33,9 @@ export function detectTextColumns(
     ({kind, index, role}) =>
       kind === 'text' && (index !== directionColumn || role === 'description'),
   );
-  const varyingColumns = textColumns.filter(column => !isConstant(column));
+  const varyingColumns = textColumns.filter(
+    column => !isConstant(column) && !namesPaymentTypes(column),
+  );
 
   function listColumns(columns: ColumnProfile[], role: ColumnRole | null): number[] {
     return columns.filter(column => column.role === role).map(({index}) => index);

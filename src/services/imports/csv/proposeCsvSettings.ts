@@ -80,8 +80,9 @@ function detectSign(
     return AS_WRITTEN;
   }
   const isUnsigned = countWhere(amounts, amount => amount < 0) === 0;
+  // One step of a balance is too little evidence against a file's own signs.
   const isSignInverted =
-    provenSign === -1 ||
+    (provenSign === -1 && (isUnsigned || amounts.length > 2)) ||
     (isUnsigned && amountColumn?.role === 'debit') ||
     isContradictedByTypes(profile, amounts);
   return {isSignInverted, isAmbiguous: isSignInverted || isUnsigned};
@@ -134,7 +135,10 @@ export function proposeCsvSettings(
     context.localeDateOrder,
   );
   const isMappingDoubtful =
-    detection.isAmbiguous || columns.date === null || isAmountSplit(table, profile, columns.amount);
+    detection.isAmbiguous ||
+    columns.date === null ||
+    table.hasUnreadableText ||
+    isAmountSplit(table, profile, columns.amount);
   return {
     settings: {
       columns,

@@ -11,6 +11,7 @@ const DELIMITERS = [',', ';', '\t', '|', '~', ':'];
 /** The number of leading lines in which the delimiter and the heading are sought. */
 const HEAD_LINE_COUNT = 80;
 const HEAD_LENGTH = 65_536;
+const UNREADABLE_CHARACTER = /[\u0080-\u009f\ufffd]/;
 
 export interface CsvTable {
   format: 'csv';
@@ -23,6 +24,8 @@ export interface CsvTable {
   records: CsvRecord[];
   /** The last record, when the file stops in the middle of it. */
   incompleteRecord: CsvRecord | null;
+  /** Whether decoding left control or replacement characters in place of letters. */
+  hasUnreadableText: boolean;
   isDateText: (text: string) => boolean;
   readDate: DateReader;
   tokeniseAmount: AmountTokeniser;
@@ -144,6 +147,7 @@ export async function readCsvTable(fileText: string, options: ProgressOptions): 
     roles: headings.map(findColumnRole),
     records,
     incompleteRecord: isCutOff ? lastRecord : null,
+    hasUnreadableText: UNREADABLE_CHARACTER.test(text),
     readDate: createDateReader(),
   };
 }

@@ -17,16 +17,21 @@ export interface BalanceFit {
 export const MIN_AGREEMENT = 0.6;
 
 function measureAgreement(entries: BalanceEntry[], sign: 1 | -1): number {
-  let expectedBalance: number | null = null;
+  let previousBalance: number | null = null;
+  let change = 0;
   let stepCount = 0;
   let agreedCount = 0;
   for (const {amount, balance} of entries) {
-    if (expectedBalance !== null) {
-      expectedBalance += sign * amount;
-      stepCount += balance === null ? 0 : 1;
-      agreedCount += balance === expectedBalance ? 1 : 0;
+    change += sign * amount;
+    if (balance !== null) {
+      // An unchanged balance with no amount proves nothing.
+      if (previousBalance !== null && (change !== 0 || balance !== previousBalance)) {
+        stepCount++;
+        agreedCount += balance === previousBalance + change ? 1 : 0;
+      }
+      previousBalance = balance;
+      change = 0;
     }
-    expectedBalance = balance ?? expectedBalance;
   }
   return stepCount === 0 ? 0 : agreedCount / stepCount;
 }

@@ -71,7 +71,7 @@ const LEADING_ROLES: [ColumnRole, (words: string) => boolean][] = [
     'date',
     createMatcher(
       'date datum dato data fecha dátum päivä tarih tanggal day dag buchungstag bokföringsdag',
-      'transaktionsdag wertstellung created posted time timestamp értéknap дата ημερομηνία תאריך',
+      'transaktionsdag wertstellung timestamp értéknap дата ημερομηνία תאריך',
       '日付 取引日 利用日 年月日 日期 일자 거래일',
     ),
   ],
@@ -89,6 +89,8 @@ const LEADING_ROLES: [ColumnRole, (words: string) => boolean][] = [
       'kurs koers exchange fx cambio курс 現地',
     ),
   ],
+  ['debit', createMatcher('fra_konto från_konto')],
+  ['credit', createMatcher('på_konto')],
   ['status', createMatcher('status state statut estado stato stav статус')],
   [
     'counterparty',
@@ -115,6 +117,7 @@ const TRAILING_ROLES: [ColumnRole, (words: string) => boolean][] = [
       'валюта 通貨 币种',
     ),
   ],
+  ['date', createMatcher('created posted completed time')],
   ['type', createMatcher('type typ tipo típus art umsatzart mutatiesoort rodzaj method тип 区分')],
   [
     'counterparty',
