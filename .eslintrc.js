@@ -30,6 +30,7 @@ module.exports = {
   },
   rules: {
     'import/no-cycle': ['error', {ignoreExternal: true}],
+    'react/react-in-jsx-scope': 'off',
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },
   overrides: [

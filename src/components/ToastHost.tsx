@@ -1,0 +1,74 @@
+import {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
+import {createThemedStyles, darkColors, sizes} from '../theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {TextButton} from './TextButton';
+import type {ToastAction} from './toast';
+
+/** The height of the tab bar or of a screen's footer, which the toast stays above. */
+const BOTTOM_BAR_HEIGHT = 80;
+
+function ToastMessage({
+  type,
+  text1,
+  props,
+  isVisible,
+  hide,
+}: ToastConfigParams<{action?: ToastAction}>): ReactNode {
+  const styles = useStyles();
+  const action = props?.action;
+  const isError = type === 'error';
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View role="alert" aria-live="polite" style={styles.toast}>
+      <Icon
+        name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
+        size={20}
+        color={(isError ? darkColors.error : darkColors.success) as `#${string}`}
+      />
+      <AppText variant="section" color="onPrimary" style={styles.text}>
+        {text1}
+      </AppText>
+      {action && (
+        <TextButton
+          title={action.title}
+          color="toastAction"
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const CONFIG: ToastConfig = {
+  success: parameters => <ToastMessage {...parameters} />,
+  error: parameters => <ToastMessage {...parameters} />,
+};
+
+export function ToastHost(): ReactNode {
+  const {bottom} = useSafeAreaInsets();
+  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_BAR_HEIGHT} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: 10,
+    marginHorizontal: sizes.screenMargin,
+    paddingHorizontal: 14,
+    borderRadius: sizes.radius,
+    backgroundColor: colors.toast,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
+  },
+  text: {flex: 1, paddingVertical: 14, fontWeight: '500'},
+}));

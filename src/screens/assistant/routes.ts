@@ -1,0 +1,5 @@
+import type {Feature} from '../../navigation/feature';
+
+export const assistantFeature: Feature<object> = {
+  screens: {},
+};

@@ -1,0 +1,10 @@
+import type {Feature} from '../../navigation/feature';
+
+export type SetupRoutes = {
+  Welcome: undefined;
+  BusinessSetup: undefined;
+};
+
+export const setupFeature: Feature<SetupRoutes> = {
+  screens: {},
+};
