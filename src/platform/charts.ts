@@ -1,9 +1,10 @@
-import type {Component, ComponentType, Ref} from 'react';
+import type {ComponentType, Ref} from 'react';
+import type {View, ViewProps} from 'react-native';
 import type {use} from 'echarts/core';
 
 /** The view that ECharts draws into, with the renderer that can draw into it. */
 export interface ChartSurface {
-  Surface: ComponentType<{ref: Ref<Component>}>;
+  Surface: ComponentType<ViewProps & {ref?: Ref<View>}>;
   renderer: Parameters<typeof use>[0];
 }
 

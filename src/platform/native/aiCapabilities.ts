@@ -1,0 +1,5 @@
+import type {AiCapabilities} from '../aiCapabilities';
+
+export function createNativeAiCapabilities(): AiCapabilities {
+  return {} as AiCapabilities;
+}

@@ -1,0 +1,24 @@
+import {SecurityLevel, authenticateAsync, getEnrolledLevelAsync} from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
+import {Platform} from 'react-native';
+import type {DeviceAuthentication} from '../deviceAuthentication';
+
+const STRONGEST_BLUR = 1;
+
+function hideContent(): Promise<void> {
+  return Platform.OS === 'ios'
+    ? ScreenCapture.enableAppSwitcherProtectionAsync(STRONGEST_BLUR)
+    : ScreenCapture.preventScreenCaptureAsync();
+}
+
+function showContent(): Promise<void> {
+  return Platform.OS === 'ios'
+    ? ScreenCapture.disableAppSwitcherProtectionAsync()
+    : ScreenCapture.allowScreenCaptureAsync();
+}
+
+export const nativeDeviceAuthentication: DeviceAuthentication = {
+  isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+  authenticate: async promptMessage => (await authenticateAsync({promptMessage})).success,
+  setContentHidden: isHidden => (isHidden ? hideContent() : showContent()),
+};

@@ -1,0 +1,5 @@
+import type {ReceiptCapabilities} from '../receiptCapabilities';
+
+export function createNativeReceiptCapabilities(): ReceiptCapabilities {
+  return {} as ReceiptCapabilities;
+}
