@@ -1,0 +1,5 @@
+import type {AiCapabilities} from '../../../src/platform/aiCapabilities';
+
+export function createBrowserAiCapabilities(): AiCapabilities {
+  return {} as AiCapabilities;
+}
