@@ -24,8 +24,8 @@ const MONTH_NAMES = [
 const MONTH_PREFIXES = new Set(MONTH_NAMES.flat().map(name => name.slice(0, 3)));
 const MONTH = `(?:${[...MONTH_PREFIXES].join('|')})[a-z]{0,7}`;
 const GAP = String.raw`(?:[-/.,'’"\s]| de ){0,4}`;
-/** A year of two digits must not be the start of a longer number, or the hour of a time. */
-const YEAR = String.raw`20\d\d|\d\d(?=\d\d?:\d\d|[^\d:]|$)`;
+/** A year is not part of a longer number or of a time, although a time can follow without a space. */
+const YEAR = String.raw`20\d\d(?!:\d)|\d\d(?=\d\d?:\d\d|[^\d:]|$)`;
 const NOT_A_PRICE = String.raw`(?!\d+[.,]\d\d(?!\d))`;
 const SEPARATOR = ' ?[-/.,] ?';
 const MIN_YEAR = 2000;

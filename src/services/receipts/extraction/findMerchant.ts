@@ -17,6 +17,8 @@ const SUFFIX_PATTERN =
 
 const PRICE_PATTERN = /\s[$£€]?\d+[.,]\d\d(?: +\w)?$/;
 const REGISTRATION_PATTERN = /\(\s*\w{0,2}\d{5}|\d{5}-\w\b|(?:co|company|reg)\W*no/i;
+/** Slogans have several words in lower case, where names have capitals. */
+const SENTENCE_PATTERN = / \p{Ll}\S{2,} (?:\S+ )?\p{Ll}\S{2,}/u;
 const DOMAIN_PATTERN =
   /\b(?:w[aw]w ?\.? ?)?([a-z][a-z-]{2,}) ?\. ?(?:com|co\.uk|de|fr|es|it|nl)\b/i;
 
@@ -124,6 +126,7 @@ function scoreCandidates(rows: TextRow[]): Candidate[] {
       (/^\p{Ll}/u.test(name) && !isRepeated ? 2 : 0) -
       (hasAddressWord(label) && index > 1 ? 2 : 0) -
       (row.text.startsWith('(') ? 1 : 0) -
+      (SENTENCE_PATTERN.test(name) ? 2 : 0) -
       6 * (1 - legibility);
     positionScore -= legibility > 0.7 && label.letters.length > 3 ? 1.2 : 0.1;
     return {name, row, score};
