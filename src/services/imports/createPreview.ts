@@ -1,12 +1,13 @@
-import {and, eq, lte, sql} from 'drizzle-orm';
+
 import type {Database, Session} from '../../database/database';
-import {postings, transactions} from '../../database/schema';
+import {transactions} from '../../database/schema';
 import {groupBy, requireValue} from '../../utils/collections';
 import {DateRange, IsoDate, getDayNumber} from '../../utils/dates';
 import {parsePayee} from '../../utils/payee';
 import {ProgressOptions, createPhaseOptions} from '../../utils/progress';
 import {createCategoriser} from '../categorisation/categoriser';
 import {matchDepositsToInvoices} from '../invoices/matchDeposits';
+import {sumPostings} from '../ledger/ledgerTotals';
 import {getAccount} from '../settings/accounts';
 import {isDateLocked} from '../settings/lockDate';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
@@ -62,22 +63,12 @@ async function stageRows(
   return datedRows;
 }
 
-async function loadBookBalance(
+function loadBookBalance(
   session: Session,
   accountId: number,
   date: IsoDate,
 ): Promise<number> {
-  const [row] = await session.db
-    .select({balance: sql<number>`coalesce(sum(${postings.amount}), 0)`})
-    .from(postings)
-    .where(
-      and(
-        eq(postings.ledger, 'account'),
-        lte(postings.date, date),
-        eq(postings.accountId, accountId),
-      ),
-    );
-  return row?.balance ?? 0;
+  return sumPostings(session, {basis: 'cash', ledgers: ['account'], accountIds: [accountId], to: date});
 }
 
 async function describeAccount(

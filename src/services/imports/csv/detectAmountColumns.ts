@@ -172,7 +172,9 @@ function createPairCandidate(
       ? left.role === 'credit' || (right.role === 'debit' && left.role !== 'debit')
       : hasNegatives(right) && !hasNegatives(left);
   const [debit, credit] = isCreditFirst ? [right, left] : [left, right];
-  const unnamedScore = left.role === 'amount' ? SCORES.halfNamedPair : SCORES.unnamedPair;
+  // A column of cheque numbers also alternates with the credits.
+  const valueScore = looksLikeMoney(left) && looksLikeMoney(right) ? SCORES.unnamedPair : SCORES.unnamedInteger + 1;
+  const unnamedScore = left.role === 'amount' ? SCORES.halfNamedPair : valueScore;
   const score = [unnamedScore, SCORES.halfNamedPair, SCORES.namedPair][sideRoles.size] ?? 0;
   const zeroCount = countWhere(
     profile.records.map((_, row) => left.amounts[row] === 0 || right.amounts[row] === 0),

@@ -61,6 +61,12 @@ describe('sign', () => {
     expect((await readTestStatement(createCsv(...purchases))).requiredInputs).toEqual(['sign']);
   });
 
+  test('takes cheque numbers for neither of two unnamed amount columns', async () => {
+    const result = await readTestStatement('13/03/2027,Cheque,122,-76.00,\n14/03/2027,Alder,,,90.00\n');
+
+    expect([result.requiredInputs, result.rows[0].amount]).toEqual([[], -7600]);
+  });
+
   test('asks about two unnamed amount columns without a balance', async () => {
     const result = await readTestStatement('13/03/2027,Paper Co,42.50,\n14/03/2027,Alder,,90.00\n');
 

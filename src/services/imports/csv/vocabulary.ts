@@ -91,7 +91,7 @@ const LEADING_ROLES: [ColumnRole, (words: string) => boolean][] = [
   ],
   ['debit', createMatcher('fra_konto från_konto')],
   ['credit', createMatcher('på_konto')],
-  ['status', createMatcher('status state statut estado stato stav статус')],
+  ['status', createMatcher('status state info statut estado stato stav статус')],
   [
     'counterparty',
     createMatcher(
@@ -184,12 +184,12 @@ function createWordSet(...words: string[]): Set<string> {
 const OUT_WORDS = createWordSet(
   '- d dr db dbit debit debet debito out outflow outgoing withdrawal expense purchase sale charge',
   'fee check cheque pos atm s soll ausgang belastung lastschrift af uit cargo debe dare addebito',
-  'uscita saída gasto obciążenie borç расход списание 出金 支払い 支出 출금',
+  'sent ut ud meno terhelés výdaj debetas uscita saída gasto obciążenie borç расход списание 出金 支払い 支出 출금',
 );
 const IN_WORDS = createWordSet(
   '+ c cr crdt credit kredit credito k in inflow incoming deposit dep income refund return h haben',
   'eingang gutschrift bij abono haber avere accredito entrata entrada ingreso uznanie alacak приход',
-  'пополнение 入金 收入 입금',
+  'received inn ind tulo jóváírás příjem kreditas пополнение 入金 收入 입금',
 );
 
 /** Returns the direction that a cell such as "DR", "Haben" or "ACH credit" names. */

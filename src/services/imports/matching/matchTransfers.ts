@@ -6,13 +6,14 @@ import {transactions} from '../../../database/schema';
 import type {DateRange} from '../../../utils/dates';
 import {getAccount} from '../../settings/accounts';
 import {ReferenceData, getCategoryByKey} from '../../settings/referenceData';
+import {TRANSFER_DAY_WINDOW} from '../../transactions/transfers';
 import {isCardRepayment} from '../parsing/detectSign';
 import type {PreviewRow} from '../preview';
 import {CANDIDATE_FIELDS, DatedRow, createCandidateSource} from './loadCandidates';
 import {isNamedInRow} from './matchBooks';
 import {matchNearest} from './matchNearest';
 
-const TRANSFER_DAY_WINDOW = 3;
+
 const TRANSFER_WORD =
   /\b(transfer|tfr|xfer|trf|umbuchung|übertrag|traspaso|giroconto|overboeking)\b/i;
 

@@ -104,7 +104,7 @@ function createRecord(
   return {
     lineNumber,
     accountIndex,
-    dateText: values.get('dtposted') || (values.get('dtuser') ?? ''),
+    dateText: values.get('dtposted') ?? '',
     amountText: values.get('trnamt') ?? '',
     payee: name || memo,
     note: name && memo !== name ? memo : '',
@@ -136,21 +136,19 @@ export async function parseOfx(text: string, options: ProgressOptions): Promise<
     statement.transactions.map(transaction => createRecord(transaction, statement, accountIndex)),
   );
 
-  // The sign of TRNAMT decides, except in a file that has debits and yet no negative amount.
+  // The sign of TRNAMT decides, except in a file that has both types and no negative amount.
   const debitFlags = records.some(record => record.amountText.includes('-'))
     ? []
     : statements
         .flatMap(statement => statement.transactions)
         .map(({values}) => DEBIT_TYPES.test(values.get('trntype') ?? ''));
-  records
-    .filter((_, index) => debitFlags[index])
-    .forEach(record => (record.amountText = `-${record.amountText}`));
+  if (debitFlags.includes(false)) {records.filter((_, index) => debitFlags[index]).forEach(record => (record.amountText = `-${record.amountText}`));}
 
   return {
     format: 'ofx',
     accounts: statements.map(createAccount),
     records,
-    isSignInferred: debitFlags.includes(true),
+    hasUnsignedDebits: debitFlags.includes(true),
     readDate: createDateReader(),
     tokeniseAmount: createAmountTokeniser(),
   };

@@ -100,7 +100,7 @@ export async function parseQif(text: string, options: ProgressOptions): Promise<
     format: 'qif',
     accounts,
     records,
-    isSignInferred: false,
+    hasUnsignedDebits: false,
     readDate: createDateReader(),
     tokeniseAmount: createAmountTokeniser(),
   };

@@ -52,7 +52,7 @@ export function proposeRecordSettings(source: RecordSource, context: ProposalCon
       columns: false,
       decimalSeparator: separator.isAmbiguous,
       dateOrder: order.isAmbiguous,
-      isSignInverted: cardSign.isAmbiguous || source.isSignInferred,
+      isSignInverted: cardSign.isAmbiguous || source.hasUnsignedDebits,
     },
   };
 }

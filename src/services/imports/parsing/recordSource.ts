@@ -35,8 +35,8 @@ export interface RecordSource {
   format: 'ofx' | 'qif';
   accounts: SourceAccount[];
   records: SourceRecord[];
-  /** Whether the signs came from transaction types, because the file's amounts have none. */
-  isSignInferred: boolean;
+  /** Whether the file has transactions of a debit type and yet no negative amount. */
+  hasUnsignedDebits: boolean;
   readDate: DateReader;
   tokeniseAmount: AmountTokeniser;
 }
