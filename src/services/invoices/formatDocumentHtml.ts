@@ -1,9 +1,9 @@
 // The one printed layout of invoices, credit notes and quotes.
-import {TCountryCode, getCountryData} from 'countries-list';
 import type {DocumentKind, Party} from '../../types/invoices';
 import type {Formatter} from '../../utils/formatter';
 import {Html, createPrintDocument, html} from '../../utils/html';
 import {negateAmount} from '../../utils/money';
+import {getCountryName} from '../setup/countries';
 import {DOCUMENT_STYLES} from './documentStyles';
 import {InvoiceAmounts, getOutstanding} from './outstanding';
 import {groupLinesByTax} from './pricing';
@@ -70,7 +70,7 @@ function renderParty(heading: string, party: Party, isAbroad: boolean, phone = '
   const taxLabel = getVatNumber(party) === null ? 'Tax ID' : 'VAT number';
   const lines = [
     ...splitAddress(party.address),
-    isAbroad ? getCountryData(party.country as TCountryCode).name : '',
+    isAbroad ? getCountryName(party.country) : '',
     party.email,
     phone,
     party.taxId && `${taxLabel} ${party.taxId}`,
