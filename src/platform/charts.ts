@@ -1,10 +1,10 @@
 import type {ComponentType, Ref} from 'react';
-import type {View, ViewProps} from 'react-native';
+import type {View, ViewStyle} from 'react-native';
 import type {use} from 'echarts/core';
 
 /** The view that ECharts draws into, with the renderer that can draw into it. */
 export interface ChartSurface {
-  Surface: ComponentType<ViewProps & {ref?: Ref<View>}>;
+  Surface: ComponentType<{ref?: Ref<View>; style?: ViewStyle}>;
   renderer: Parameters<typeof use>[0];
 }
 
