@@ -1,7 +1,9 @@
 import {sql} from 'drizzle-orm';
 import type {Session} from '../../database/database';
+import {sumBy} from '../../utils/collections';
 import {IsoDate, addMonths, getMonthRange} from '../../utils/dates';
-import {MonthProfit, getMonthlyProfit, sumPostings} from '../ledger/ledgerTotals';
+import {listOpenInvoices} from '../invoices/receivables';
+import {MonthProfit, getMonthlyProfit} from '../ledger/ledgerTotals';
 import {sumTransactions} from '../transactions/listTransactions';
 
 const TREND_MONTH_COUNT = 6;
@@ -25,9 +27,10 @@ export async function loadInboxSummary(session: Session): Promise<InboxSummary> 
   );
   const dateRange = getMonthRange(latestDate ?? session.today);
   const from = addMonths(dateRange.from, 1 - TREND_MONTH_COUNT);
+  const openInvoices = await listOpenInvoices(session, session.today);
   return {
     months: await getMonthlyProfit(session, 'cash', {from, to: dateRange.to}),
-    owedAmount: await sumPostings(session, {basis: 'accrual', ledgers: ['receivables']}),
+    owedAmount: sumBy(openInvoices, invoice => invoice.outstanding),
     automaticCount: (await sumTransactions(session, {dateRange, status: 'suggested'})).count,
     hasTransactions: latestDate !== null,
   };

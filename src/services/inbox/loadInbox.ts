@@ -4,6 +4,7 @@ import type {Session} from '../../database/database';
 import {customers, invoices, receipts, reviewItems, transactions} from '../../database/schema';
 import type {Receipt, ReviewItem, Transaction} from '../../types';
 import {IsoDate, countDaysBetween} from '../../utils/dates';
+import {OUTSTANDING} from '../invoices/outstanding';
 import {loadReferenceData} from '../settings/referenceData';
 import {PayeeGroup, formatGroupKey, listPayeeGroups} from './payeeGroups';
 import {TransferProposal, listTransferProposals} from './transferProposals';
@@ -77,7 +78,7 @@ async function listOverdueInvoices(session: Session): Promise<OverdueInvoice[]> 
       invoiceId: invoices.id,
       number: sql<string>`${invoices.number}`,
       customerName: customers.name,
-      total: invoices.total,
+      outstanding: OUTSTANDING,
       paid: invoices.paid,
       dueDate: invoices.dueDate,
     },
@@ -85,9 +86,8 @@ async function listOverdueInvoices(session: Session): Promise<OverdueInvoice[]> 
       cross join ${customers} on ${customers.id} = ${invoices.customerId}
       where ${isOpenItem('overdue')} order by ${invoices.dueDate}`,
   );
-  return rows.map(({total, paid, dueDate, ...invoice}) => ({
+  return rows.map(({paid, dueDate, ...invoice}) => ({
     ...invoice,
-    outstanding: total - paid,
     isPartPaid: paid > 0,
     lateDayCount: countDaysBetween(dueDate, session.today),
   }));

@@ -35,8 +35,8 @@ function orderByPrecedence(
 }
 
 /** Returns whether the pair can become one transaction without losing a payment. */
-export function isMergeable(left: TransactionRecord, right: TransactionRecord): boolean {
-  return left.linkedAmount === 0 || right.linkedAmount === 0;
+export function isMergeable(records: TransactionRecord[]): boolean {
+  return records.filter(record => record.linkedAmount > 0).length < 2;
 }
 
 /** Returns `kept` with the category and the most specific tax of the two records. */
@@ -90,7 +90,7 @@ export function mergeDuplicates(database: Database, ids: [number, number]): Prom
       await loadTransaction(session, Math.min(...ids)),
       await loadTransaction(session, Math.max(...ids)),
     );
-    if (!isMergeable(kept, removed)) {
+    if (!isMergeable([kept, removed])) {
       throw new UnmergeableError(ids);
     }
     const merged = {...mergeRecords(reference, kept, removed), editedAt: session.now};

@@ -16,6 +16,17 @@ import type {Change} from './undoChange';
 
 const RECORDS_PER_CHUNK = 500;
 
+async function* loadInChunks(
+  session: Session,
+  ids: number[],
+  options: ProgressOptions,
+): AsyncGenerator<TransactionRecord[]> {
+  for (const [index, chunk] of splitIntoChunks(ids, RECORDS_PER_CHUNK).entries()) {
+    await reportProgress(options, (index * RECORDS_PER_CHUNK) / ids.length);
+    yield loadTransactions(session, chunk);
+  }
+}
+
 /** Returns whether the user can choose the category of `record` without opening the editor. */
 function isCategorisable({business}: ReferenceData, record: TransactionRecord): boolean {
   return (
@@ -37,10 +48,9 @@ export async function confirmCategories(
   options: ProgressOptions = {},
 ): Promise<Change> {
   const previousRecords: TransactionRecord[] = [];
-  for (const [index, chunk] of splitIntoChunks(ids, RECORDS_PER_CHUNK).entries()) {
-    await reportProgress(options, (index * RECORDS_PER_CHUNK) / ids.length);
+  for await (const records of loadInChunks(session, ids, options)) {
     const confirmedRecords: TransactionRecord[] = [];
-    for (const record of await loadTransactions(session, chunk)) {
+    for (const record of records) {
       const categoryId = isCategorisable(reference, record) ? chooseCategoryId(record) : null;
       if (categoryId !== null) {
         const editedAt = categoryId === record.categoryId ? record.editedAt : session.now;
@@ -92,21 +102,26 @@ export function confirmTransactions(
 }
 
 /** Deletes transactions, apart from locked ones and those that pay an invoice. */
-export function deleteTransactions(database: Database, ids: number[]): Promise<Change> {
+export function deleteTransactions(
+  database: Database,
+  ids: number[],
+  options: ProgressOptions = {},
+): Promise<Change> {
   return database.write(async session => {
     const reference = await loadReferenceData(session);
-    const records = (await loadTransactions(session, ids)).filter(
-      record => record.linkedAmount === 0 && !isDateLocked(reference.business, record.date),
-    );
-    const deletedIds = records.map(record => record.id);
-    const transferIds = records.flatMap(record => record.transferId ?? []);
-    const resolvedItemIds = await resolveDuplicateItems(session, deletedIds.concat(transferIds));
-    const otherSides = await releaseOtherSides(session, reference, records);
-    await removeTransactions(session, reference, deletedIds);
-    return {
-      changedCount: records.length,
-      previousRecords: records.concat(otherSides),
-      resolvedItemIds,
-    };
+    const change: Change = {changedCount: 0, previousRecords: [], resolvedItemIds: []};
+    for await (const chunk of loadInChunks(session, ids, options)) {
+      const records = chunk.filter(
+        record => record.linkedAmount === 0 && !isDateLocked(reference.business, record.date),
+      );
+      const deletedIds = records.map(record => record.id);
+      const sideIds = deletedIds.concat(records.flatMap(record => record.transferId ?? []));
+      change.resolvedItemIds.push(...(await resolveDuplicateItems(session, sideIds)));
+      const otherSides = await releaseOtherSides(session, reference, records);
+      await removeTransactions(session, reference, deletedIds);
+      change.changedCount += records.length;
+      change.previousRecords.push(...records, ...otherSides);
+    }
+    return change;
   });
 }

@@ -1,13 +1,13 @@
-// What the editor offers while the user types.
+// What the editor and the inbox offer while the user decides.
 import {sql} from 'drizzle-orm';
 import {selectRows} from '../../database/bulk';
 import type {Session} from '../../database/database';
 import {transactions} from '../../database/schema';
-import type {Suggestion, Transaction} from '../../types';
+import type {Direction, Suggestion, Transaction} from '../../types';
 import {groupBy} from '../../utils/collections';
 import {foldText} from '../../utils/text';
 import {CategoriserInput, createCategoriser} from '../categorisation/categoriser';
-import type {ReferenceData} from '../settings/referenceData';
+import {ReferenceData, listActive, loadReferenceData} from '../settings/referenceData';
 
 const MAX_COMPLETION_COUNT = 4;
 const SAMPLED_ROW_COUNT = 200;
@@ -33,12 +33,14 @@ export async function listPayeeCompletions(
   if (prefix === '') {
     return [];
   }
+  // Brackets make a character literal in a GLOB pattern.
+  const wordStartPattern = `*[^a-z0-9]${prefix.replace(/[*?[]/g, '[$&]')}*`;
   const {displayPayee, categoryId, searchText, date} = transactions;
   const rows = await selectRows(
     session,
     {displayPayee, categoryId},
     sql`${transactions} where instr(${searchText}, ${prefix})
-      and instr(' ' || ${searchText}, ${` ${prefix}`}) + instr(${searchText}, ${`*${prefix}`})
+      and ' ' || ${searchText} glob ${wordStartPattern}
       order by ${date} desc limit ${SAMPLED_ROW_COUNT}`,
   );
   return [...groupBy(rows, row => foldText(row.displayPayee))]
@@ -46,4 +48,37 @@ export async function listPayeeCompletions(
     .sort(([, left], [, right]) => right.length - left.length)
     .slice(0, MAX_COMPLETION_COUNT)
     .flatMap(([, uses]) => uses.slice(0, 1));
+}
+
+/** Lists the categories that were recently used most for `direction`, then its other usual ones. */
+export async function listCommonCategoryIds(
+  session: Session,
+  direction: Direction,
+): Promise<number[]> {
+  const usedRows = await selectRows(
+    session,
+    {id: sql<number>`category_id`},
+    sql`(select category_id, direction from ${transactions} order by date desc
+        limit ${SAMPLED_ROW_COUNT})
+      where direction = ${direction} group by category_id order by count(*) desc`,
+  );
+  const {categories} = await loadReferenceData(session);
+  const usualIds = listActive(categories)
+    .filter(({type}) => type === (direction === 'in' ? 'income' : 'expense'))
+    .map(category => category.id);
+  const usedIds = usedRows.map(row => row.id).filter(id => categories.get(id)?.archived === false);
+  return [...new Set([...usedIds, ...usualIds])];
+}
+
+/**
+ * Returns the text for a rule on this payee. Rules match the original text, so it is the longest
+ * start of the readable name that occurs there, without a branch number.
+ */
+export function getRuleText({
+  payee,
+  displayPayee,
+}: Pick<Transaction, 'payee' | 'displayPayee'>): string {
+  const words = displayPayee.replace(/\s+#?\d+$/, '').split(' ');
+  const prefixes = words.map((_, index) => words.slice(0, words.length - index).join(' '));
+  return prefixes.find(prefix => payee.toLowerCase().includes(prefix.toLowerCase())) ?? payee;
 }

@@ -1,6 +1,7 @@
 import {SQL, sql} from 'drizzle-orm';
 import type {Transaction} from '../../types';
 import type {DateRange} from '../../utils/dates';
+import type {Formatter} from '../../utils/formatter';
 import {foldText} from '../../utils/text';
 
 export interface TransactionFilter {
@@ -15,6 +16,19 @@ export interface TransactionFilter {
 }
 
 const SIGNED_AMOUNT = sql<number>`iif(direction = 'in', amount, -amount)`;
+
+/** Returns the filter of a typed search. A whole number such as "42" also finds 42.01 to 42.99. */
+export function createSearchFilter(text: string, formatter: Formatter): TransactionFilter {
+  const searchText = text.trim();
+  const amount = formatter.parseAmountInput(searchText.replace(/^[+−-]/, ''));
+  if (amount === null) {
+    return searchText === '' ? {} : {searchText};
+  }
+  const hasDecimals = formatter.parseDecimalInput(searchText)?.includes('.');
+  const unit = 10 ** formatter.minorDigits;
+  const max = hasDecimals || amount % unit !== 0 ? amount : amount + unit - 1;
+  return {searchText, searchAmounts: {min: amount, max}};
+}
 
 function matchesSearch({searchText = '', searchAmounts}: TransactionFilter): SQL | undefined {
   const words = foldText(searchText).match(/\S+/g);
