@@ -10,5 +10,8 @@ export type CategorisationRoutes = {
 };
 
 export const categorisationFeature: Feature<CategorisationRoutes> = {
-  screens: {},
+  screens: {
+    Rules: () => require('./RulesScreen').RulesScreen,
+    RuleEditor: () => require('./RuleEditorScreen').RuleEditorScreen,
+  },
 };

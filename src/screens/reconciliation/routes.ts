@@ -1,9 +1,13 @@
 import type {Feature} from '../../navigation/feature';
+import type {Reconciliation} from '../../services/reconciliation/reconciliations';
 
 export type ReconciliationRoutes = {
-  Reconcile: {accountId: number};
+  /** `previous` compares the books with an earlier reconciliation again. */
+  Reconciliation: {accountId: number; previous?: Pick<Reconciliation, 'id' | 'date' | 'balance'>};
 };
 
 export const reconciliationFeature: Feature<ReconciliationRoutes> = {
-  screens: {},
+  screens: {
+    Reconciliation: () => require('./ReconciliationScreen').ReconciliationScreen,
+  },
 };

@@ -6,5 +6,8 @@ export type SetupRoutes = {
 };
 
 export const setupFeature: Feature<SetupRoutes> = {
-  screens: {},
+  screens: {
+    Welcome: () => require('./WelcomeScreen').WelcomeScreen,
+    BusinessSetup: () => require('./BusinessSetupScreen').BusinessSetupScreen,
+  },
 };

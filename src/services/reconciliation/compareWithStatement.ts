@@ -37,6 +37,7 @@ export type LikelyCause =
   | {kind: 'missingTransaction'};
 
 export interface StatementComparison {
+  statement: StatementBalance;
   bookBalance: number;
   /** The statement's balance minus the books'. */
   difference: number;
@@ -141,10 +142,11 @@ export async function compareWithStatement(
   const bookBalance = await getBookBalance(session, statement.accountId, statement.date);
   const difference = statement.balance - bookBalance;
   if (difference === 0) {
-    return {bookBalance, difference, causes: []};
+    return {statement, bookBalance, difference, causes: []};
   }
   if (statement.balance === -bookBalance) {
     return {
+      statement,
       bookBalance,
       difference,
       causes: [{kind: 'oppositeSign'}, {kind: 'missingTransaction'}],
@@ -162,5 +164,5 @@ export async function compareWithStatement(
     ...(await findImportGap(session, statement)),
     {kind: 'missingTransaction'},
   ];
-  return {bookBalance, difference, causes};
+  return {statement, bookBalance, difference, causes};
 }

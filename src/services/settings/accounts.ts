@@ -11,7 +11,7 @@ import {replacePostings} from '../ledger/storePostings';
 import {assertDateUnlocked} from './lockDate';
 import {assertUnique, createNameSchema} from './names';
 import {ReferenceData, listActive, loadReferenceData} from './referenceData';
-import {assertRowUnused} from './references';
+import {RowInUseError, isRowInUse} from './references';
 
 export const accountSchema = z.object({
   name: createNameSchema('Enter a name for the account.'),
@@ -51,6 +51,36 @@ export async function findFirstTransactionDate(
     .from(transactions)
     .where(eq(transactions.accountId, accountId));
   return row?.date ?? null;
+}
+
+export type AccountDraft = Omit<Account, 'id'> & {id?: number; isDeletable: boolean};
+
+/**
+ * Returns what the editor starts from.
+ * Without an opening balance, it proposes the first transaction's date.
+ */
+export async function loadAccountDraft(
+  session: Session,
+  accountId?: number,
+): Promise<AccountDraft> {
+  const {accounts: accountsById} = await loadReferenceData(session);
+  const account = accountId === undefined ? undefined : accountsById.get(accountId);
+  if (!account) {
+    return {
+      name: '',
+      type: 'bank',
+      openingBalance: 0,
+      openingDate: session.today,
+      archived: false,
+      isDeletable: false,
+    };
+  }
+  const firstDate = await findFirstTransactionDate(session, account.id);
+  return {
+    ...account,
+    openingDate: account.openingBalance === 0 && firstDate ? firstDate : account.openingDate,
+    isDeletable: !(await isRowInUse(session, accounts, account.id)),
+  };
 }
 
 /** Inserts or overwrites `account` with the postings of its opening balance. */
@@ -121,7 +151,9 @@ export function deleteAccount(database: Database, accountId: number): Promise<vo
   return database.write(async session => {
     const reference = await loadReferenceData(session);
     assertOtherAccountActive(reference, accountId);
-    await assertRowUnused(session, accounts, accountId);
+    if (await isRowInUse(session, accounts, accountId)) {
+      throw new RowInUseError(accounts, accountId);
+    }
     const account = getAccount(reference, accountId);
     await storeAccount(session, reference, {...account, openingBalance: 0});
     await session.db.delete(accounts).where(eq(accounts.id, accountId));

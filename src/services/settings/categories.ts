@@ -6,6 +6,7 @@ import {categories, suggestions, transactions} from '../../database/schema';
 import type {Category} from '../../types';
 import {requireValue} from '../../utils/collections';
 import {recategoriseTransactions} from '../categorisation/recategorise';
+import {SYSTEM_ACCOUNTS, getCategoryClass} from '../ledger/ledgerAccounts';
 import {isCategoryTypeFixed, repostCategory} from './categoryType';
 import {assertUnique, createNameSchema} from './names';
 import {ReferenceData, loadReferenceData} from './referenceData';
@@ -19,13 +20,22 @@ const FIRST_LEDGER_CODES: Record<Category['type'], number> = {
 };
 const LEDGER_CODE_STEP = 10;
 
+/** The codes 1201 to 1299 belong to the bank, cash and card accounts. */
+function isReservedLedgerCode(code: string): boolean {
+  return (
+    /^12(?!00)\d\d$/.test(code) ||
+    Object.values(SYSTEM_ACCOUNTS).some(account => account.code === code)
+  );
+}
+
 export const categorySchema = z.object({
   name: createNameSchema('Enter a name for the category.'),
   type: z.enum(categories.type.enumValues),
   ledgerCode: z
     .string()
     .trim()
-    .regex(/^[A-Za-z0-9][A-Za-z0-9./-]{0,11}$/, 'Use up to 12 letters or digits, such as 7010.'),
+    .regex(/^[A-Za-z0-9][A-Za-z0-9./-]{0,11}$/, 'Use up to 12 letters or digits, such as 7010.')
+    .refine(code => !isReservedLedgerCode(code), 'This code is taken. Choose another.'),
   icon: z.string(),
   color: z.string(),
   defaultTaxCodeId: z.number().nullable(),
@@ -53,7 +63,10 @@ export function proposeLedgerCode(reference: ReferenceData, type: Category['type
   return String(code);
 }
 
-/** Saves a category. A change of type posts its transactions again, so a locked one prevents it. */
+/**
+ * Saves a category. Moving it to another class of account posts its transactions again, so a locked
+ * one prevents that.
+ */
 export function saveCategory(database: Database, input: CategoryInput): Promise<Category> {
   return database.write(async session => {
     const reference = await loadReferenceData(session);
@@ -68,7 +81,7 @@ export function saveCategory(database: Database, input: CategoryInput): Promise<
     assertUnique(reference.categories, category, 'ledgerCode');
     await upsertRows(session, categories, [category]);
     await clearUnusableDefaults(session);
-    if (previous && previous.type !== category.type) {
+    if (previous && getCategoryClass(previous) !== getCategoryClass(category)) {
       if (await isCategoryTypeFixed(session, previous)) {
         throw new FixedCategoryTypeError(previous.id);
       }
@@ -112,8 +125,30 @@ export function setCategoryArchived(
 }
 
 /** A default category, and one that a transaction, a rule or an invoice has, can only be archived. */
-export async function isCategoryDeletable(session: Session, category: Category): Promise<boolean> {
+async function isCategoryDeletable(session: Session, category: Category): Promise<boolean> {
   return category.key === null && !(await isRowInUse(session, categories, category.id));
+}
+
+export interface CategoryUsage {
+  category: Category;
+  isTypeFixed: boolean;
+  isDeletable: boolean;
+}
+
+/** Returns a category with what its use allows, or null when it does not exist. */
+export async function findCategoryUsage(
+  session: Session,
+  categoryId: number,
+): Promise<CategoryUsage | null> {
+  const category = (await loadReferenceData(session)).categories.get(categoryId);
+  if (!category) {
+    return null;
+  }
+  return {
+    category,
+    isTypeFixed: await isCategoryTypeFixed(session, category),
+    isDeletable: await isCategoryDeletable(session, category),
+  };
 }
 
 export function deleteCategory(database: Database, categoryId: number): Promise<void> {

@@ -38,13 +38,3 @@ export async function isIdInColumns(
 export function isRowInUse(session: Session, table: SQLiteTable, id: number): Promise<boolean> {
   return isIdInColumns(session, listReferringColumns(table), id);
 }
-
-export async function assertRowUnused(
-  session: Session,
-  table: SQLiteTable,
-  id: number,
-): Promise<void> {
-  if (await isRowInUse(session, table, id)) {
-    throw new RowInUseError(table, id);
-  }
-}

@@ -3,6 +3,7 @@ import {and, count, eq, lte} from 'drizzle-orm';
 import type {Session} from '../../database/database';
 import {accounts, transactions} from '../../database/schema';
 import type {Account} from '../../types';
+import {sumBy} from '../../utils/collections';
 import type {IsoDate} from '../../utils/dates';
 import {getAccountBalances} from '../ledger/ledgerTotals';
 import {ReconciliationStatus, listReconciliations} from '../reconciliation/reconciliations';
@@ -25,6 +26,10 @@ export async function listAccountSummaries(session: Session): Promise<AccountSum
     });
   }
   return summaries;
+}
+
+export function sumBalances(summaries: AccountSummary[]): number {
+  return sumBy(summaries, summary => summary.balance);
 }
 
 /** Counts the transactions that a lock on `lockDate` would leave without a category. */
