@@ -38,9 +38,11 @@ async function writeRows(
   const values = columns.map(
     ([, column], index) => `value ${column.dataType === 'json' ? '->' : '->>'} ${index}`,
   );
+  // Without "materialized", json_each renders each row again for every column that reads it.
   // "where true" separates the SELECT from a following ON CONFLICT clause.
-  const statement = `insert into "${getTableName(table)}" (${names.join(', ')})
-    select ${values.join(', ')} from json_each(?) where true ${conflictClause}`;
+  const statement = `with source as materialized (select value from json_each(?))
+    insert into "${getTableName(table)}" (${names.join(', ')})
+    select ${values.join(', ')} from source where true ${conflictClause}`;
   for (const chunk of splitIntoChunks(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
     const arrays = chunk.map(row => keys.map(key => row[key]));
     await session.connection.execute(statement, [JSON.stringify(arrays)]);

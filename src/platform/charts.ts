@@ -1,10 +1,10 @@
-import type {ComponentType, Ref} from 'react';
+import type {ReactNode, Ref} from 'react';
 import type {View, ViewStyle} from 'react-native';
 import type {use} from 'echarts/core';
 
 /** The view that ECharts draws into, with the renderer that can draw into it. */
 export interface ChartSurface {
-  Surface: ComponentType<{ref?: Ref<View>; style?: ViewStyle}>;
+  Surface: (props: {ref?: Ref<View>; style?: ViewStyle}) => ReactNode;
   renderer: Parameters<typeof use>[0];
 }
 

@@ -1,4 +1,5 @@
 import {countries, TCountryCode} from 'countries-list';
+import {createElement} from 'react';
 import {View} from 'react-native';
 import type {DevicePlatform} from '../../../src/platform';
 import type {ChartSurface} from '../../../src/platform/charts';
@@ -33,7 +34,10 @@ function createPreferences(storeName: string): Preferences {
 }
 
 function loadChartSurface(): ChartSurface {
-  return {Surface: View, renderer: require('echarts/renderers').SVGRenderer};
+  return {
+    Surface: props => createElement(View, props),
+    renderer: require('echarts/renderers').SVGRenderer,
+  };
 }
 
 function receiveFile(files: FileStore, file: File): Promise<PickedFile> {
