@@ -1,10 +1,10 @@
-import {sql} from 'drizzle-orm';
+import {SQL, sql} from 'drizzle-orm';
 import {selectRows} from '../../database/bulk';
 import type {Session} from '../../database/database';
 import {postings, transactions} from '../../database/schema';
 import type {Posting} from '../../types';
 import type {IsoDate} from '../../utils/dates';
-import {DOCUMENT_ID, DOCUMENT_NUMBER, PARTY_NAME, POSTINGS_WITH_PARTIES} from './ledgerTotals';
+import {DOCUMENT_ID, DOCUMENT_NUMBER, PARTY_NAME, PARTY_JOINS} from './ledgerTotals';
 import {PostingFilter, createPostingCondition} from './postingFilter';
 
 /** One record's part in a figure. */
@@ -31,10 +31,18 @@ export interface EntryPage {
 }
 
 const ORDERS = {
-  newest: sql`${postings.date} desc, ${postings.sourceId} desc, ${postings.source}`,
-  largestDebit: sql`sum(${postings.amount}) desc`,
-  largestCredit: sql`sum(${postings.amount})`,
+  newest: sql`postings.date desc, postings.source_id desc, postings.source`,
+  largestDebit: sql`entry_amount desc, postings.source_id`,
+  largestCredit: sql`entry_amount, postings.source_id`,
 };
+
+/** Selects one row for each record whose matching postings do not cancel each other. */
+function selectEntries(filter: PostingFilter): SQL {
+  return sql`select source, source_id, date, account_id, invoice_id,
+      min(category_id) as category_id, sum(amount) as entry_amount
+    from ${postings} where ${createPostingCondition(filter)}
+    group by date, source_id, source having entry_amount <> 0`;
+}
 
 /** Lists the entries whose amounts add up to `sumPostings(session, filter)`. */
 export function listLedgerEntries(
@@ -42,22 +50,33 @@ export function listLedgerEntries(
   filter: PostingFilter,
   {order = 'newest', limit = -1, offset = 0}: EntryPage = {},
 ): Promise<LedgerEntry[]> {
+  // The page is selected first, so that only its rows are joined.
+  const page = sql`${selectEntries(filter)} order by ${ORDERS[order]} limit ${limit} offset ${offset}`;
   return selectRows(
     session,
     {
       source: postings.source,
       sourceId: postings.sourceId,
       date: postings.date,
-      amount: sql<number>`sum(${postings.amount})`,
+      amount: sql<number>`entry_amount`,
       name: PARTY_NAME,
       normPayee: sql<string | null>`${transactions.normPayee}`,
-      categoryId: sql<number | null>`min(${postings.categoryId})`,
+      categoryId: postings.categoryId,
       accountId: postings.accountId,
       invoiceId: DOCUMENT_ID,
       invoiceNumber: DOCUMENT_NUMBER,
     },
-    sql`${POSTINGS_WITH_PARTIES} where ${createPostingCondition(filter)}
-      group by ${postings.date}, ${postings.sourceId}, ${postings.source}
-      order by ${ORDERS[order]} limit ${limit} offset ${offset}`,
+    sql`(${page}) as ${postings} ${PARTY_JOINS} order by ${ORDERS[order]}`,
   );
+}
+
+/** Returns the number and the sum of all entries of `filter`. */
+export async function summariseLedgerEntries(
+  session: Session,
+  filter: PostingFilter,
+): Promise<{entryCount: number; amount: number}> {
+  const [entryCount, amount] = await session.db.get<[number, number | null]>(
+    sql`select count(*), sum(entry_amount) from (${selectEntries(filter)})`,
+  );
+  return {entryCount, amount: amount ?? 0};
 }

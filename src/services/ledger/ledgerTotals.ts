@@ -93,12 +93,14 @@ export function sumPostingsByMonth(
   );
 }
 
-/** Postings joined to the transaction or the invoice and customer that they come from. */
-export const POSTINGS_WITH_PARTIES = sql`${postings}
+/** Joins postings to the transaction, or the invoice and customer, that they come from. */
+export const PARTY_JOINS = sql`
   left join ${transactions}
     on ${postings.source} = 'transaction' and ${transactions.id} = ${postings.sourceId}
   left join ${invoices} on ${invoices.id} = ${postings.invoiceId}
   left join ${customers} on ${customers.id} = ${invoices.customerId}`;
+
+export const POSTINGS_WITH_PARTIES = sql`${postings} ${PARTY_JOINS}`;
 
 /** In POSTINGS_WITH_PARTIES, the payee or the customer; empty for an opening balance. */
 export const PARTY_NAME = sql<string>`coalesce(${customers.name}, ${transactions.displayPayee}, '')`;

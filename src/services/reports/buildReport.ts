@@ -78,6 +78,7 @@ export async function buildReport(
     range,
     scopeLabel: `${isAtDate ? 'At ' : ''}${formatter.formatDateRange(range)} · ${BASIS_LABELS[basis]}`,
     comparison,
+    isRiseGood: definition.isRiseGood,
     notes: listNotes(definition, context, comparison),
   };
 }

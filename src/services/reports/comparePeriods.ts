@@ -47,6 +47,5 @@ export function comparePeriods(content: ReportContent, previous: ReportContent):
     ...content,
     headline: {...headline, figure: compareFigure(headline.figure, previous.headline.figure)},
     sections: sections.map((section, index) => compareSection(section, previous.sections[index])),
-    isEmpty: content.isEmpty && previous.isEmpty,
   };
 }

@@ -10,6 +10,7 @@ import {
   getFiscalYearRange,
   getMonthRange,
   getPreviousRange,
+  isIsoDate,
   listMonths,
 } from '../../utils/dates';
 import {formatCount} from '../../utils/text';
@@ -22,7 +23,6 @@ export const PERIOD_LABELS = {
   thisYear: 'This fiscal year',
   lastYear: 'Last fiscal year',
   sixMonths: 'Last 6 months',
-  twelveMonths: 'Last 12 months',
   allTime: 'All time',
 };
 
@@ -70,8 +70,6 @@ export function resolvePeriod(period: Period, calendar: PeriodCalendar): DateRan
       return getRangeBefore(getFiscalYearRange);
     case 'sixMonths':
       return getRecentMonths(today, 6);
-    case 'twelveMonths':
-      return getRecentMonths(today, 12);
     case 'allTime':
       return {
         from: getMonthRange(ledgerRange?.from ?? today).from,
@@ -118,9 +116,15 @@ export function getDateComparison(date: IsoDate, unit: 'month' | 'year'): Compar
   return {range: {from: to, to}, description: `a ${unit} earlier`};
 }
 
-/** Returns the change in percent, or null when a percentage would mean nothing. */
-export function calculateChangePercent(amount: number, previousAmount: number): number | null {
-  return previousAmount > 0 && amount >= 0
-    ? Math.round(((amount - previousAmount) / previousAmount) * 100)
-    : null;
+export function serialisePeriod(period: Period): string {
+  return typeof period === 'string' ? period : `${period.from}/${period.to}`;
+}
+
+/** Reverses `serialisePeriod`; null when `text` is no period. */
+export function parsePeriod(text: string): Period | null {
+  const [from = '', to = ''] = text.split('/');
+  if (isIsoDate(from) && isIsoDate(to)) {
+    return {from, to};
+  }
+  return Object.keys(PERIOD_LABELS).includes(text) ? (text as PeriodPreset) : null;
 }

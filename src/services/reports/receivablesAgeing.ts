@@ -1,3 +1,4 @@
+import type {Session} from '../../database/database';
 import {CHART_COLORS} from '../../utils/chartColors';
 import {groupBy, sumBy} from '../../utils/collections';
 import {IsoDate, countDaysBetween} from '../../utils/dates';
@@ -110,4 +111,16 @@ export async function buildReceivablesAgeing({
     isEmpty: balances.length === 0,
     hasUncategorised: false,
   };
+}
+
+/** Returns those of `invoiceIds` that had something to pay on `asOf`, and the sum of it. */
+export async function loadOutstandingInvoices(
+  session: Session,
+  asOf: IsoDate,
+  invoiceIds: number[],
+): Promise<{invoices: OpenInvoice[]; total: number}> {
+  const selectedIds = new Set(invoiceIds);
+  const openInvoices = await listOpenInvoices(session, asOf);
+  const invoices = openInvoices.filter(invoice => selectedIds.has(invoice.invoiceId));
+  return {invoices, total: sumBy(invoices, invoice => invoice.outstanding)};
 }

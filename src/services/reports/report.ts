@@ -81,6 +81,7 @@ export interface Report extends ReportContent {
   /** The period or date, and the basis: "March 2027 · Cash basis". */
   scopeLabel: string;
   comparison: Comparison | null;
+  isRiseGood?: boolean;
   /** Sentences that qualify the figures, on screen and in both exports. */
   notes: string[];
 }

@@ -1,0 +1,105 @@
+import {ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppButton} from '../../components/AppButton';
+import {Pill, PillScroller} from '../../components/Pill';
+import {QueryView} from '../../components/QueryView';
+import {Screen} from '../../components/Screen';
+import {useFormatter} from '../../context/BusinessContext';
+import {usePlatform, useToday} from '../../context/PlatformContext';
+import {useAction} from '../../context/useAction';
+import {useBooksQuery} from '../../context/useBooksQuery';
+import type {ScreenProps} from '../../navigation/types';
+import {ReportRequest, buildReport} from '../../services/reports/buildReport';
+import type {Report} from '../../services/reports/report';
+import {REPORT_DEFINITIONS} from '../../services/reports/reportDefinitions';
+import {ReportFormat, shareReport} from '../../services/reports/shareReport';
+import {ReportEmptyState} from './ReportEmptyState';
+import {ReportList} from './ReportList';
+import {BasisPill, DatePill, PeriodPill} from './ScopePills';
+import {SummaryCard} from './SummaryCard';
+import {UncategorisedNotice} from './UncategorisedNotice';
+import {useReportScope} from './useReportScope';
+
+function ExportButton({report, format}: {report: Report | null; format: ReportFormat}): ReactNode {
+  const platform = usePlatform();
+  const formatter = useFormatter();
+  const share = useAction((sharedReport: Report) =>
+    shareReport(platform, formatter, sharedReport, format),
+  );
+  return (
+    <AppButton
+      kind="secondary"
+      title={`Export ${format.toUpperCase()}`}
+      isBusy={share.isPending}
+      isDisabled={report === null}
+      onPress={() => report && share.run(report)}
+    />
+  );
+}
+
+/** The frame of every report. */
+export function ReportScreen({route}: ScreenProps<'Report'>): ReactNode {
+  const {reportId} = route.params;
+  const {title, dateComparisonUnit, isAccrualOnly} = REPORT_DEFINITIONS[reportId];
+  const formatter = useFormatter();
+  const scope = useReportScope();
+  const [date, setDate] = useState(useToday());
+  const [isCompareSelected, setIsCompareSelected] = useState(false);
+  const period = dateComparisonUnit ? {from: date, to: date} : scope.period;
+  const isComparable = period !== 'allTime';
+  const request: ReportRequest = {
+    reportId,
+    period,
+    basis: scope.basis,
+    isCompared: isComparable && isCompareSelected,
+  };
+  const query = useBooksQuery(
+    ['report', request],
+    session => buildReport(session, formatter, request),
+    {
+      isEnabled: scope.isLoaded,
+      keepsPreviousData: true,
+    },
+  );
+  const report = query.data && !query.data.isEmpty && !query.error ? query.data : null;
+  // While another period loads, the previous one is still on screen and must not be exported.
+  const exportedReport = query.isPlaceholderData ? null : report;
+
+  const header = (
+    <View style={styles.header}>
+      <PillScroller>
+        {dateComparisonUnit ? <DatePill date={date} onChange={setDate} /> : <PeriodPill />}
+        {!isAccrualOnly && <BasisPill />}
+        {isComparable && (
+          <Pill
+            label="Compare"
+            isSelected={isCompareSelected}
+            onPress={() => setIsCompareSelected(!isCompareSelected)}
+          />
+        )}
+      </PillScroller>
+      <QueryView query={query}>
+        {data =>
+          data.isEmpty ? <ReportEmptyState reportId={reportId} /> : <SummaryCard report={data} />
+        }
+      </QueryView>
+      {report?.hasUncategorised && <UncategorisedNotice />}
+    </View>
+  );
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <ExportButton report={exportedReport} format="csv" />
+          <ExportButton report={exportedReport} format="pdf" />
+        </>
+      }>
+      <ReportList report={report} header={header} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: 12},
+});
