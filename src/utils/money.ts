@@ -8,13 +8,12 @@ const RATE_PATTERN = /^\d{1,4}(\.\d{1,2})?$/;
 /** 1000‰ in hundredths of a permille, the precision of a tax rate. */
 const RATE_DENOMINATOR = 100_000;
 
-/** Returns the number of minor digits that ISO 4217 defines for `currency`. */
+/** Returns the minor digits that ISO 4217 defines; 2 for a withdrawn code, as in ECMA-402. */
 export function getMinorDigits(currency: string): number {
-  const record = findCurrency(currency);
-  if (!record) {
+  if (!/^[A-Z]{3}$/i.test(currency)) {
     throw new RangeError(`currency must be an ISO 4217 code, received ${currency}`);
   }
-  return record.digits;
+  return findCurrency(currency)?.digits ?? 2;
 }
 
 /** Returns `amount × numerator / denominator` exactly, rounded half away from zero. */
