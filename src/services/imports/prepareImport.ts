@@ -27,7 +27,8 @@ export interface ImportPlan {
 
 export interface PreparedImport extends ResolvedSettings {
   context: ProposalContext;
-  layout: LayoutAnswers;
+  rememberedAnswers: ImportAnswers;
+layout: LayoutAnswers;
   preview: ImportPreview;
 }
 
@@ -70,5 +71,5 @@ export async function prepareImport(
     accountIds,
     createPhaseOptions(options, 0.3, 1),
   );
-  return {...resolved, context, layout: {accountId, layoutKey, answers}, preview};
+  return {...resolved, context, rememberedAnswers, layout: {accountId, layoutKey, answers}, preview};
 }

@@ -73,7 +73,7 @@ export interface ImportChoices {
   includeOverrides: ReadonlyMap<number, boolean>;
   /** The rows whose invoice or transfer link is declined. */
   declinedLinks: ReadonlySet<number>;
-  /** By account id: the balance before the first included row, or null to leave the account's. */
+  /** By account id: the balance before the file's rows, or null to leave the account's. */
   openingBalances: ReadonlyMap<number, number | null>;
 }
 
@@ -117,4 +117,28 @@ export function listUndecidedRows({rows}: ImportPreview, choices: ImportChoices)
     ({match, index, isLocked}) =>
       match?.kind === 'possibleEntry' && !isLocked && !choices.includeOverrides.has(index),
   );
+}
+
+export function setRowsIncluded(choices: ImportChoices, rows: PreviewRow[], isIncluded: boolean): ImportChoices {
+  const includeOverrides = new Map(choices.includeOverrides);
+  rows.forEach(row => includeOverrides.set(row.index, isIncluded));
+  return {...choices, includeOverrides};
+}
+
+/** Accepts or declines the row's link, for both rows of a transfer within the file. */
+export function setLinkAccepted(choices: ImportChoices, {index, link}: PreviewRow, isAccepted: boolean): ImportChoices {
+  const declinedLinks = new Set(choices.declinedLinks);
+  const otherRowIndex = link?.kind === 'transfer' ? link.otherRowIndex : undefined;
+  for (const rowIndex of [index, otherRowIndex ?? index]) {
+    if (isAccepted) {
+      declinedLinks.delete(rowIndex);
+    } else {
+      declinedLinks.add(rowIndex);
+    }
+  }
+  return {...choices, declinedLinks};
+}
+
+export function setOpeningBalance(choices: ImportChoices, accountId: number, amount: number | null): ImportChoices {
+  return {...choices, openingBalances: new Map(choices.openingBalances).set(accountId, amount)};
 }

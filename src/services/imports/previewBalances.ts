@@ -1,8 +1,9 @@
 // What a statement's balances say about its rows and about the account's opening balance.
+import type {Account} from '../../types';
 import {sumBy} from '../../utils/collections';
 import type {IsoDate} from '../../utils/dates';
 import {getRowRange} from './createPreview';
-import {ImportChoices, PreviewAccount, PreviewRow, listIncludedRows} from './preview';
+import {ImportChoices, ImportPreview, PreviewAccount, PreviewRow, listIncludedRows} from './preview';
 
 export interface OpeningProposal {
   /**
@@ -11,7 +12,7 @@ export interface OpeningProposal {
    * `derived`: the account is empty, and that balance follows from the file's closing balance.
    */
   kind: 'required' | 'stated' | 'derived';
-  /** The date of the first included row; `amount` is the balance at its start. */
+  /** The date of the first row outside the locked period; `amount` is the balance at its start. */
   date: IsoDate;
   amount: number;
 }
@@ -55,7 +56,7 @@ export function proposeOpeningBalance(
   if (includedRows.length === 0) {
     return null;
   }
-  const date = getRowRange(includedRows).from;
+  const date = getRowRange(rows.filter(row => !row.isLocked)).from;
   if (account.openingBalance !== 0) {
     const earlierRows = includedRows.filter(row => row.source.date < account.openingDate);
     const statedAmount = date === range.from ? previewAccount.statement.openingBalance : null;
@@ -108,4 +109,17 @@ export function measureBalanceDifference(
     row => row.source.date <= closingBalance.date,
   );
   return closingBalance.amount - (bookBalance + openingChange + sumRows(countedRows));
+}
+
+/** Returns the first account whose earlier opening balance the user has yet to give. */
+export function findOpeningQuestion({accounts}: ImportPreview, choices: ImportChoices): {account: Account; proposal: OpeningProposal} | null {
+  for (const previewAccount of accounts) {
+    const {account} = previewAccount;
+    const isUnanswered = account.openingBalance !== 0 && !choices.openingBalances.has(account.id);
+    const proposal = isUnanswered ? proposeOpeningBalance(previewAccount, choices) : null;
+    if (proposal) {
+      return {account, proposal};
+    }
+  }
+  return null;
 }
