@@ -24,16 +24,23 @@ import {useUndoImport} from './useUndoImport';
 const TITLE = 'Undo import';
 
 function describeRemovalError(error: unknown): string | null {
-  return error instanceof RefundedPaymentError ? 'Part of this payment was refunded. Remove the refund first.' : null;
+  return error instanceof RefundedPaymentError
+    ? 'Part of this payment was refunded. Remove the refund first.'
+    : null;
 }
 
 /** Lists the invoice payments that block an undo, and offers to remove each. */
-export function ImportConflictsScreen({navigation, route}: ScreenProps<'ImportConflicts'>): ReactNode {
+export function ImportConflictsScreen({
+  navigation,
+  route,
+}: ScreenProps<'ImportConflicts'>): ReactNode {
   const {importBatchId} = route.params;
   const database = useDatabase();
   const {formatDate, formatMoney} = useFormatter();
   const requestConfirmation = useConfirmation();
-  const query = useBooksQuery(['importConflicts', importBatchId], session => summariseUndo(session, importBatchId));
+  const query = useBooksQuery(['importConflicts', importBatchId], session =>
+    summariseUndo(session, importBatchId),
+  );
   const undoAction = useUndoImport(navigation.goBack);
 
   async function confirmRemoval({paymentId, invoiceNumber, amount}: UndoConflict): Promise<void> {
@@ -54,7 +61,14 @@ export function ImportConflictsScreen({navigation, route}: ScreenProps<'ImportCo
       {({conflicts}) => (
         <Screen
           title={TITLE}
-          footer={<AppButton kind="danger" title="Undo import" isDisabled={conflicts.length > 0} onPress={() => undoAction.run(importBatchId)} />}>
+          footer={
+            <AppButton
+              kind="danger"
+              title="Undo import"
+              isDisabled={conflicts.length > 0}
+              onPress={() => undoAction.run(importBatchId)}
+            />
+          }>
           <FlashList
             data={conflicts}
             contentContainerStyle={contentStyles.list}
@@ -69,14 +83,28 @@ export function ImportConflictsScreen({navigation, route}: ScreenProps<'ImportCo
                 </View>
               ) : null
             }
-            ListEmptyComponent={<EmptyState illustration="check" tone="success" title="No payments in the way" message="You can undo this import now." />}
+            ListEmptyComponent={
+              <EmptyState
+                illustration="check"
+                tone="success"
+                title="No payments in the way"
+                message="You can undo this import now."
+              />
+            }
             renderItem={({item, index}) => (
               <CardSegment isFirst={index === 0} isLast={index === conflicts.length - 1}>
                 <ListRow
                   title={`${item.invoiceNumber} · ${formatMoney(item.amount)}`}
                   subtitle={`${item.displayPayee} · ${formatDate(item.date)}`}
                   onPress={() => navigation.navigate('InvoiceDetail', {invoiceId: item.invoiceId})}
-                  accessory={<TextButton title="Remove" color="error" label={`Remove payment from ${item.invoiceNumber}`} onPress={() => removal.run(item)} />}
+                  accessory={
+                    <TextButton
+                      title="Remove"
+                      color="error"
+                      label={`Remove payment from ${item.invoiceNumber}`}
+                      onPress={() => removal.run(item)}
+                    />
+                  }
                 />
               </CardSegment>
             )}

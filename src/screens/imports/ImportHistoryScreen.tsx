@@ -31,16 +31,30 @@ function ImportCard({entry, onUndo}: {entry: ImportHistoryEntry; onUndo: () => v
   return (
     <RowCard style={styles.card}>
       <ListRow
-        leading={<IconAvatar icon="file-delimited-outline" color={undoneAt ? PALETTE.grey : PALETTE.blue} />}
+        leading={
+          <IconAvatar
+            icon="file-delimited-outline"
+            color={undoneAt ? PALETTE.grey : PALETTE.blue}
+          />
+        }
         title={fileName}
         titleColor={undoneAt ? 'secondary' : undefined}
-        subtitle={statements.map(statement => `${formatDateRange(statement)} · ${accounts.get(statement.accountId)?.name}`).join('\n')}
+        subtitle={statements
+          .map(
+            statement =>
+              `${formatDateRange(statement)} · ${accounts.get(statement.accountId)?.name}`,
+          )
+          .join('\n')}
       />
       <View style={styles.footer}>
         <AppText variant="caption" style={styles.summary}>
           {formatCount(rowCount, 'transaction')} added {formatDay(committedAt)}
         </AppText>
-        {undoneAt ? <Chip tone="neutral" label="Undone" /> : <TextButton title="Undo import" label={`Undo import of ${fileName}`} onPress={onUndo} />}
+        {undoneAt ? (
+          <Chip tone="neutral" label="Undone" />
+        ) : (
+          <TextButton title="Undo import" label={`Undo import of ${fileName}`} onPress={onUndo} />
+        )}
       </View>
     </RowCard>
   );
@@ -52,15 +66,28 @@ export function ImportHistoryScreen({navigation}: ScreenProps<'ImportHistory'>):
   return (
     <QueryScreen title={TITLE} query={query}>
       {entries => (
-        <Screen title={TITLE} footer={<AppButton title="Import statement" onPress={() => navigation.navigate('ImportStatement', {}, {pop: true})} />}>
+        <Screen
+          title={TITLE}
+          footer={
+            <AppButton
+              title="Import statement"
+              onPress={() => navigation.navigate('ImportStatement', {}, {pop: true})}
+            />
+          }>
           <FlashList
             data={entries}
             contentContainerStyle={contentStyles.list}
             keyExtractor={entry => String(entry.id)}
             ListEmptyComponent={
-              <EmptyState illustration="history" title="No imports yet" message="Each statement you import is listed here, where you can undo it." />
+              <EmptyState
+                illustration="history"
+                title="No imports yet"
+                message="Each statement you import is listed here, where you can undo it."
+              />
             }
-            renderItem={({item}) => <ImportCard entry={item} onUndo={() => undoAction.run(item.id)} />}
+            renderItem={({item}) => (
+              <ImportCard entry={item} onUndo={() => undoAction.run(item.id)} />
+            )}
           />
         </Screen>
       )}
@@ -70,6 +97,13 @@ export function ImportHistoryScreen({navigation}: ScreenProps<'ImportHistory'>):
 
 const styles = StyleSheet.create({
   card: {marginBottom: 12},
-  footer: {flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: sizes.touchTarget, paddingLeft: sizes.cardPadding, paddingRight: 12},
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: sizes.touchTarget,
+    paddingLeft: sizes.cardPadding,
+    paddingRight: 12,
+  },
   summary: {flex: 1, paddingVertical: 8},
 });

@@ -7,7 +7,12 @@ import {useDatabase} from '../../context/BooksContext';
 import {useAction} from '../../context/useAction';
 import type {ScreenProps} from '../../navigation/types';
 import {ImportRequest, ImportResult, commitImport} from '../../services/imports/commitImport';
-import {DEFAULT_CHOICES, listUndecidedRows, setOpeningBalance, setRowsIncluded} from '../../services/imports/preview';
+import {
+  DEFAULT_CHOICES,
+  listUndecidedRows,
+  setOpeningBalance,
+  setRowsIncluded,
+} from '../../services/imports/preview';
 import {findOpeningQuestion} from '../../services/imports/previewBalances';
 import type {ImportAnswers} from '../../services/imports/readStatement';
 import {describeImportResult} from './importMessages';
@@ -22,7 +27,10 @@ import {useImportDraft} from './useImportDraft';
 import {useUndoImport} from './useUndoImport';
 
 /** Leads from a file to its preview, through only those questions that the file leaves open. */
-export function ImportStatementScreen({navigation, route}: ScreenProps<'ImportStatement'>): ReactNode {
+export function ImportStatementScreen({
+  navigation,
+  route,
+}: ScreenProps<'ImportStatement'>): ReactNode {
   const {file, accountId} = route.params ?? {};
   const database = useDatabase();
   const runWithProgress = useProgressDialog();
@@ -48,28 +56,53 @@ export function ImportStatementScreen({navigation, route}: ScreenProps<'ImportSt
   function finishImport(result: ImportResult): void {
     const undo = {title: 'Undo', onPress: () => undoAction.run(result.importBatchId)};
     showToast(describeImportResult(result), result.addedCount > 0 ? undo : undefined);
-    leaveScreen(accountId === undefined ? () => navigation.popTo('Tabs', {screen: 'Inbox'}) : undefined);
+    leaveScreen(
+      accountId === undefined ? () => navigation.popTo('Tabs', {screen: 'Inbox'}) : undefined,
+    );
   }
 
   const commit = useAction(
-    (request: ImportRequest) => runWithProgress('Importing', options => commitImport(database, request, options)),
+    (request: ImportRequest) =>
+      runWithProgress('Importing', options => commitImport(database, request, options)),
     {onSuccess: finishImport},
   );
 
   const preview = draft?.prepared?.preview;
-  const undecidedRows = useMemo(() => (preview ? listUndecidedRows(preview, choices) : []), [preview, choices]);
-  const openingQuestion = useMemo(() => preview && findOpeningQuestion(preview, choices), [preview, choices]);
+  const undecidedRows = useMemo(
+    () => (preview ? listUndecidedRows(preview, choices) : []),
+    [preview, choices],
+  );
+  const openingQuestion = useMemo(
+    () => preview && findOpeningQuestion(preview, choices),
+    [preview, choices],
+  );
 
   if (!draft) {
-    return <ChooseFileStep problem={problem} isBusy={openFile.isPending} onChooseFile={() => openFile.run(undefined)} />;
+    return (
+      <ChooseFileStep
+        problem={problem}
+        isBusy={openFile.isPending}
+        onChooseFile={() => openFile.run(undefined)}
+      />
+    );
   }
   const {fileName, source, prepared} = draft;
   if (!prepared || reopenedStep === 'accounts') {
-    return <AccountsStep key={fileName} draft={draft} onContinue={accountIds => reviseDraft.run({accountIds})} />;
+    return (
+      <AccountsStep
+        key={fileName}
+        draft={draft}
+        onContinue={accountIds => reviseDraft.run({accountIds})}
+      />
+    );
   }
 
   const [question] = prepared.requiredInputs;
-  const questionProps = {source, prepared, onAnswer: (answers: ImportAnswers) => reviseDraft.run({answers})};
+  const questionProps = {
+    source,
+    prepared,
+    onAnswer: (answers: ImportAnswers) => reviseDraft.run({answers}),
+  };
   if (question === 'columns' || reopenedStep === 'columns') {
     return <ColumnsStep {...questionProps} />;
   }
@@ -88,7 +121,13 @@ export function ImportStatementScreen({navigation, route}: ScreenProps<'ImportSt
   }
   if (openingQuestion) {
     const {id} = openingQuestion.account;
-    return <OpeningBalanceStep key={id} {...openingQuestion} onAnswer={amount => setChoices(setOpeningBalance(choices, id, amount))} />;
+    return (
+      <OpeningBalanceStep
+        key={id}
+        {...openingQuestion}
+        onAnswer={amount => setChoices(setOpeningBalance(choices, id, amount))}
+      />
+    );
   }
   return (
     <ReviewStep
@@ -98,7 +137,9 @@ export function ImportStatementScreen({navigation, route}: ScreenProps<'ImportSt
       isBusy={commit.isPending}
       onChange={setChoices}
       onOpenStep={setReopenedStep}
-      onImport={() => commit.run({fileName, preview: prepared.preview, choices, layout: prepared.layout})}
+      onImport={() =>
+        commit.run({fileName, preview: prepared.preview, choices, layout: prepared.layout})
+      }
     />
   );
 }

@@ -23,19 +23,41 @@ interface PreviewListRowProps {
 }
 
 /** Lines that are left out although nothing is wrong with them. */
-const HARMLESS_REASONS: RejectionReason[] = ['balanceLine', 'notTransaction', 'pending', 'cancelled', 'zeroAmount'];
+const HARMLESS_REASONS: RejectionReason[] = [
+  'balanceLine',
+  'notTransaction',
+  'pending',
+  'cancelled',
+  'zeroAmount',
+];
 
-export function PreviewListRow({row, isIncluded, acceptedLink, onToggle, onPress}: PreviewListRowProps): ReactNode {
+export function PreviewListRow({
+  row,
+  isIncluded,
+  acceptedLink,
+  onToggle,
+  onPress,
+}: PreviewListRowProps): ReactNode {
   const formatter = useFormatter();
   const reference = useReferenceData();
   const {date, amount} = row.source;
   const {displayPayee} = row.names;
-  const dateText = formatter.formatDate(date, useToday().slice(0, 4) === date.slice(0, 4) ? 'short' : 'medium');
+  const dateText = formatter.formatDate(
+    date,
+    useToday().slice(0, 4) === date.slice(0, 4) ? 'short' : 'medium',
+  );
   const flag = describeFlag(row, formatter);
-  const outcome = acceptedLink ? describeLink(row, acceptedLink, reference) : describeCategory(row, reference);
+  const outcome = acceptedLink
+    ? describeLink(row, acceptedLink, reference)
+    : describeCategory(row, reference);
   return (
     <View style={styles.row}>
-      <Toggle label={`Include ${displayPayee}, ${dateText}`} value={isIncluded} isDisabled={row.isLocked} onChange={onToggle} />
+      <Toggle
+        label={`Include ${displayPayee}, ${dateText}`}
+        value={isIncluded}
+        isDisabled={row.isLocked}
+        onChange={onToggle}
+      />
       <Touchable onPress={() => onPress()} style={styles.content}>
         <View style={styles.line}>
           <View style={styles.text}>
@@ -61,7 +83,10 @@ export function RejectedListRow({row}: {row: RejectedRow}): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
-        <Icon name={isHarmless ? 'minus-circle-outline' : 'alert-circle-outline'} color={isHarmless ? 'secondary' : 'error'} />
+        <Icon
+          name={isHarmless ? 'minus-circle-outline' : 'alert-circle-outline'}
+          color={isHarmless ? 'secondary' : 'error'}
+        />
       </View>
       <View style={styles.content}>
         <AppText variant="label">Line {row.lineNumber} left out</AppText>
@@ -74,7 +99,14 @@ export function RejectedListRow({row}: {row: RejectedRow}): ReactNode {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 12},
   icon: {width: sizes.touchTarget, alignItems: 'center'},
-  content: {flex: 1, justifyContent: 'center', gap: 2, minHeight: sizes.rowHeight, paddingVertical: 10, paddingRight: sizes.cardPadding},
+  content: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: sizes.rowHeight,
+    paddingVertical: 10,
+    paddingRight: sizes.cardPadding,
+  },
   line: {flexDirection: 'row', alignItems: 'center', gap: 8},
   text: {flex: 1, gap: 1},
 });

@@ -7,8 +7,17 @@ import {ListRow} from '../../components/ListRow';
 import {TextButton} from '../../components/TextButton';
 import {Toggle} from '../../components/Toggle';
 import {useFormatter} from '../../context/BusinessContext';
-import {ImportChoices, ImportPreview, PreviewAccount, setOpeningBalance} from '../../services/imports/preview';
-import {getChosenOpeningBalance, measureBalanceDifference, proposeOpeningBalance} from '../../services/imports/previewBalances';
+import {
+  ImportChoices,
+  ImportPreview,
+  PreviewAccount,
+  setOpeningBalance,
+} from '../../services/imports/preview';
+import {
+  getChosenOpeningBalance,
+  measureBalanceDifference,
+  proposeOpeningBalance,
+} from '../../services/imports/previewBalances';
 import {sizes} from '../../theme/tokens';
 import {PALETTE} from '../../utils/palette';
 
@@ -28,7 +37,10 @@ interface BalanceChipProps extends Pick<PreviewProps, 'choices'> {
 
 function BalanceChip({previewAccount, choices, prefix}: BalanceChipProps): ReactNode {
   const {formatMoney} = useFormatter();
-  const difference = useMemo(() => measureBalanceDifference(previewAccount, choices), [previewAccount, choices]);
+  const difference = useMemo(
+    () => measureBalanceDifference(previewAccount, choices),
+    [previewAccount, choices],
+  );
   if (difference === null) {
     return null;
   }
@@ -48,10 +60,17 @@ function BalanceChip({previewAccount, choices, prefix}: BalanceChipProps): React
 }
 
 /** Summarises the file, its balance check and the opening balance that it would set. */
-export function PreviewSummary({fileName, preview, choices, onChange, onOpenStep}: PreviewProps): ReactNode {
+export function PreviewSummary({
+  fileName,
+  preview,
+  choices,
+  onChange,
+  onOpenStep,
+}: PreviewProps): ReactNode {
   const {formatDate, formatDateRange, formatMoney} = useFormatter();
   const {accounts, format} = preview;
-  const getPrefix = ({account}: PreviewAccount): string => (accounts.length > 1 ? `${account.name}: ` : '');
+  const getPrefix = ({account}: PreviewAccount): string =>
+    accounts.length > 1 ? `${account.name}: ` : '';
   const dates = accounts.flatMap(({range}) => [range.from, range.to]).sort();
   const [from, to] = [dates[0], dates.at(-1)];
   const accountNames = accounts.map(({account}) => account.name).join(', ');
@@ -71,7 +90,13 @@ export function PreviewSummary({fileName, preview, choices, onChange, onOpenStep
         subtitle={`${formatMoney(chosenAmount ?? proposal.amount)} on ${formatDate(proposal.date)}`}
         accessory={
           proposal.kind !== 'required' && (
-            <Toggle label={title} value={chosenAmount !== null} onChange={isSet => onChange(setOpeningBalance(choices, id, isSet ? proposal.amount : null))} />
+            <Toggle
+              label={title}
+              value={chosenAmount !== null}
+              onChange={isSet =>
+                onChange(setOpeningBalance(choices, id, isSet ? proposal.amount : null))
+              }
+            />
           )
         }
       />
@@ -84,12 +109,26 @@ export function PreviewSummary({fileName, preview, choices, onChange, onOpenStep
         <ListRow
           leading={<IconAvatar icon="file-delimited-outline" color={PALETTE.blue} />}
           title={fileName}
-          subtitle={from && to ? `${formatDateRange({from, to})} · into ${accountNames}` : 'No row could be read'}
+          subtitle={
+            from && to
+              ? `${formatDateRange({from, to})} · into ${accountNames}`
+              : 'No row could be read'
+          }
           onPress={() => onOpenStep('accounts')}
-          accessory={<TextButton title={format === 'csv' ? 'Columns' : 'Format'} onPress={() => onOpenStep('columns')} />}
+          accessory={
+            <TextButton
+              title={format === 'csv' ? 'Columns' : 'Format'}
+              onPress={() => onOpenStep('columns')}
+            />
+          }
         />
         {accounts.map(previewAccount => (
-          <BalanceChip key={previewAccount.account.id} previewAccount={previewAccount} choices={choices} prefix={getPrefix(previewAccount)} />
+          <BalanceChip
+            key={previewAccount.account.id}
+            previewAccount={previewAccount}
+            choices={choices}
+            prefix={getPrefix(previewAccount)}
+          />
         ))}
       </View>
       {accounts.map(renderOpeningRow)}

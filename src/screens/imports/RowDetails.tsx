@@ -22,18 +22,33 @@ export function RowDetails({row, isLinkAccepted, onChangeLink}: RowDetailsProps)
   const {source, link} = row;
   const flag = describeFlag(row, formatter);
   const linkText = link && describeLink(row, link, reference);
-  const declineTitle = link?.kind === 'invoice' ? `This doesn’t pay ${link.invoiceNumber}` : 'This isn’t a transfer';
+  const declineTitle =
+    link?.kind === 'invoice' ? `This doesn’t pay ${link.invoiceNumber}` : 'This isn’t a transfer';
   return (
     <ScrollView style={{maxHeight: height * 0.75}}>
-      <ValueRow label={source.amount > 0 ? 'Money in' : 'Money out'} value={formatter.formatMoney(Math.abs(source.amount))} />
+      <ValueRow
+        label={source.amount > 0 ? 'Money in' : 'Money out'}
+        value={formatter.formatMoney(Math.abs(source.amount))}
+      />
       <ValueRow label="Date" value={formatter.formatDate(source.date, 'full')} />
-      <ValueRow label="Bank’s text" value={[source.payee, source.note].filter(Boolean).join('\n')} />
+      <ValueRow
+        label="Bank’s text"
+        value={[source.payee, source.note].filter(Boolean).join('\n')}
+      />
       <ValueRow label="Account" value={reference.accounts.get(row.accountId)?.name} />
-      <ValueRow label="Filed as" value={isLinkAccepted ? linkText : describeCategory(row, reference)} placeholder="Suggested after the import" />
+      <ValueRow
+        label="Filed as"
+        value={isLinkAccepted ? linkText : describeCategory(row, reference)}
+        placeholder="Suggested after the import"
+      />
       <View style={styles.footer}>
         {flag && <Notice tone={flag.tone} text={flag.explanation} />}
         {linkText && (
-          <AppButton kind="secondary" title={isLinkAccepted ? declineTitle : linkText} onPress={() => onChangeLink(!isLinkAccepted)} />
+          <AppButton
+            kind="secondary"
+            title={isLinkAccepted ? declineTitle : linkText}
+            onPress={() => onChangeLink(!isLinkAccepted)}
+          />
         )}
       </View>
     </ScrollView>

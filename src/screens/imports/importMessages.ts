@@ -18,18 +18,36 @@ const SPLIT_ADVICE = 'Export a shorter period from your bank, and import one per
 
 const FILE_PROBLEMS: Record<UnreadableReason, FileProblem> = {
   empty: {title: 'This file is empty', message: `The download may have failed. ${EXPORT_ADVICE}`},
-  pdf: {title: 'This is a PDF', message: `A PDF statement can’t be read reliably. ${EXPORT_ADVICE}`},
+  pdf: {
+    title: 'This is a PDF',
+    message: `A PDF statement can’t be read reliably. ${EXPORT_ADVICE}`,
+  },
   spreadsheet: {
     title: 'This is a spreadsheet or a ZIP file',
     message: `Save the spreadsheet as CSV, or unzip the file. ${EXPORT_ADVICE}`,
   },
   image: {title: 'This is a picture', message: `For a receipt, use Scan receipt. ${EXPORT_ADVICE}`},
   binary: {title: 'This is not a text file', message: EXPORT_ADVICE},
-  markup: {title: 'This is a web page or a data file', message: `HTML, XML and JSON can’t be imported. ${EXPORT_ADVICE}`},
-  truncated: {title: 'This file is cut off', message: 'It ends before the statement does. Download it from your bank again.'},
-  tooLarge: {title: `This file is larger than ${MAX_FILE_BYTES / 1_000_000} MB`, message: SPLIT_ADVICE},
-  tooManyRows: {title: `This file has more than ${formatCount(MAX_ROW_COUNT, 'row')}`, message: SPLIT_ADVICE},
-  noTransactions: {title: 'No transactions in this file', message: `No line has both a date and an amount. Check the period you chose. ${EXPORT_ADVICE}`},
+  markup: {
+    title: 'This is a web page or a data file',
+    message: `HTML, XML and JSON can’t be imported. ${EXPORT_ADVICE}`,
+  },
+  truncated: {
+    title: 'This file is cut off',
+    message: 'It ends before the statement does. Download it from your bank again.',
+  },
+  tooLarge: {
+    title: `This file is larger than ${MAX_FILE_BYTES / 1_000_000} MB`,
+    message: SPLIT_ADVICE,
+  },
+  tooManyRows: {
+    title: `This file has more than ${formatCount(MAX_ROW_COUNT, 'row')}`,
+    message: SPLIT_ADVICE,
+  },
+  noTransactions: {
+    title: 'No transactions in this file',
+    message: `No line has both a date and an amount. Check the period you chose. ${EXPORT_ADVICE}`,
+  },
 };
 
 /** Returns the user's words for an error that the file caused, or null for any other error. */

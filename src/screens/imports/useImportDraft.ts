@@ -8,7 +8,11 @@ import {Action, useAction} from '../../context/useAction';
 import type {PickedFile} from '../../platform/documentPicker';
 import {getDateOrder} from '../../platform/locale';
 import {loadAccountIdsByLabel} from '../../services/imports/importHistory';
-import {PreparedImport, listAccountLabels, prepareImport} from '../../services/imports/prepareImport';
+import {
+  PreparedImport,
+  listAccountLabels,
+  prepareImport,
+} from '../../services/imports/prepareImport';
 import {readPickedFile} from '../../services/imports/readPickedFile';
 import type {ImportAnswers, StatementSource} from '../../services/imports/readStatement';
 import {listActive} from '../../services/settings/referenceData';
@@ -34,7 +38,10 @@ interface ImportDraftControls {
 }
 
 /** Holds the file that is being imported. `presetAccountId` spares the user the choice of account. */
-export function useImportDraft(presetAccountId: number | undefined, onChange: () => void): ImportDraftControls {
+export function useImportDraft(
+  presetAccountId: number | undefined,
+  onChange: () => void,
+): ImportDraftControls {
   const database = useDatabase();
   const {documentPicker, files, locale} = usePlatform();
   const activeIds = listActive(useReferenceData().accounts).map(account => account.id);
@@ -61,7 +68,9 @@ export function useImportDraft(presetAccountId: number | undefined, onChange: ()
 
   async function prepareDraft(nextDraft: ImportDraft): Promise<void> {
     const plan = {...nextDraft, localeDateOrder: getDateOrder(locale)};
-    const prepared = await runWithProgress('Checking against your books', options => prepareImport(database, plan, options));
+    const prepared = await runWithProgress('Checking against your books', options =>
+      prepareImport(database, plan, options),
+    );
     showDraft({...nextDraft, prepared});
   }
 
@@ -70,14 +79,18 @@ export function useImportDraft(presetAccountId: number | undefined, onChange: ()
     if (!file) {
       return;
     }
-    const source = await runWithProgress('Reading the file', options => readPickedFile(files, file, options));
+    const source = await runWithProgress('Reading the file', options =>
+      readPickedFile(files, file, options),
+    );
     const labels = listAccountLabels(source);
     const idsByLabel = await database.read(loadAccountIdsByLabel);
     const isPreset = presetAccountId !== undefined && labels.length === 1;
     const onlyAccountId = activeIds.length === 1 && labels.length === 1 ? activeIds[0] : undefined;
     const accountIds = isPreset
       ? [presetAccountId]
-      : labels.map(label => activeIds.find(id => id === idsByLabel.get(label)) ?? onlyAccountId ?? null);
+      : labels.map(
+          label => activeIds.find(id => id === idsByLabel.get(label)) ?? onlyAccountId ?? null,
+        );
     const nextDraft = {fileName: file.name, source, accountIds, answers: {}, prepared: null};
     return isPreset ? prepareDraft(nextDraft) : showDraft(nextDraft);
   }
@@ -86,8 +99,12 @@ export function useImportDraft(presetAccountId: number | undefined, onChange: ()
   const reviseDraft = useAction(
     async ({accountIds, answers}: Partial<ImportDraft>) =>
       draft &&
-      prepareDraft({...draft, accountIds: accountIds ?? draft.accountIds, answers: {...draft.answers, ...answers}}),
-    {onError: showFailure},
+      prepareDraft({
+        ...draft,
+        accountIds: accountIds ?? draft.accountIds,
+        answers: {...draft.answers, ...answers},
+      }),
+    {onError: showFailure, allowsOverlap: true},
   );
   return {draft, problem, openFile, reviseDraft};
 }

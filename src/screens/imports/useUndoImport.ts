@@ -38,9 +38,16 @@ export function useUndoImport(onUndone?: () => void): Action<number> {
       // A toast calls this after its screen has closed.
       navigationRef.navigate('ImportConflicts', {importBatchId});
     } else if (
-      await requestConfirmation({title: 'Undo this import?', message: describeUndo(summary), confirmTitle: 'Undo import', isDestructive: true})
+      await requestConfirmation({
+        title: 'Undo this import?',
+        message: describeUndo(summary),
+        confirmTitle: 'Undo import',
+        isDestructive: true,
+      })
     ) {
-      const removedCount = await runWithProgress('Undoing the import', options => undoImport(database, importBatchId, options));
+      const removedCount = await runWithProgress('Undoing the import', options =>
+        undoImport(database, importBatchId, options),
+      );
       showToast(`Removed ${formatCount(removedCount, 'transaction')}`);
       onUndone?.();
     }

@@ -1,4 +1,3 @@
-
 import type {Database, Session} from '../../database/database';
 import {transactions} from '../../database/schema';
 import {groupBy, requireValue} from '../../utils/collections';
@@ -63,12 +62,13 @@ async function stageRows(
   return datedRows;
 }
 
-function loadBookBalance(
-  session: Session,
-  accountId: number,
-  date: IsoDate,
-): Promise<number> {
-  return sumPostings(session, {basis: 'cash', ledgers: ['account'], accountIds: [accountId], to: date});
+function loadBookBalance(session: Session, accountId: number, date: IsoDate): Promise<number> {
+  return sumPostings(session, {
+    basis: 'cash',
+    ledgers: ['account'],
+    accountIds: [accountId],
+    to: date,
+  });
 }
 
 async function describeAccount(

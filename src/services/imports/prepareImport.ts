@@ -28,7 +28,7 @@ export interface ImportPlan {
 export interface PreparedImport extends ResolvedSettings {
   context: ProposalContext;
   rememberedAnswers: ImportAnswers;
-layout: LayoutAnswers;
+  layout: LayoutAnswers;
   preview: ImportPreview;
 }
 
@@ -71,5 +71,11 @@ export async function prepareImport(
     accountIds,
     createPhaseOptions(options, 0.3, 1),
   );
-  return {...resolved, context, rememberedAnswers, layout: {accountId, layoutKey, answers}, preview};
+  return {
+    ...resolved,
+    context,
+    rememberedAnswers,
+    layout: {accountId, layoutKey, answers},
+    preview,
+  };
 }

@@ -119,14 +119,22 @@ export function listUndecidedRows({rows}: ImportPreview, choices: ImportChoices)
   );
 }
 
-export function setRowsIncluded(choices: ImportChoices, rows: PreviewRow[], isIncluded: boolean): ImportChoices {
+export function setRowsIncluded(
+  choices: ImportChoices,
+  rows: PreviewRow[],
+  isIncluded: boolean,
+): ImportChoices {
   const includeOverrides = new Map(choices.includeOverrides);
   rows.forEach(row => includeOverrides.set(row.index, isIncluded));
   return {...choices, includeOverrides};
 }
 
 /** Accepts or declines the row's link, for both rows of a transfer within the file. */
-export function setLinkAccepted(choices: ImportChoices, {index, link}: PreviewRow, isAccepted: boolean): ImportChoices {
+export function setLinkAccepted(
+  choices: ImportChoices,
+  {index, link}: PreviewRow,
+  isAccepted: boolean,
+): ImportChoices {
   const declinedLinks = new Set(choices.declinedLinks);
   const otherRowIndex = link?.kind === 'transfer' ? link.otherRowIndex : undefined;
   for (const rowIndex of [index, otherRowIndex ?? index]) {
@@ -139,6 +147,10 @@ export function setLinkAccepted(choices: ImportChoices, {index, link}: PreviewRo
   return {...choices, declinedLinks};
 }
 
-export function setOpeningBalance(choices: ImportChoices, accountId: number, amount: number | null): ImportChoices {
+export function setOpeningBalance(
+  choices: ImportChoices,
+  accountId: number,
+  amount: number | null,
+): ImportChoices {
   return {...choices, openingBalances: new Map(choices.openingBalances).set(accountId, amount)};
 }

@@ -3,7 +3,13 @@ import type {Account} from '../../types';
 import {sumBy} from '../../utils/collections';
 import type {IsoDate} from '../../utils/dates';
 import {getRowRange} from './createPreview';
-import {ImportChoices, ImportPreview, PreviewAccount, PreviewRow, listIncludedRows} from './preview';
+import {
+  ImportChoices,
+  ImportPreview,
+  PreviewAccount,
+  PreviewRow,
+  listIncludedRows,
+} from './preview';
 
 export interface OpeningProposal {
   /**
@@ -112,7 +118,10 @@ export function measureBalanceDifference(
 }
 
 /** Returns the first account whose earlier opening balance the user has yet to give. */
-export function findOpeningQuestion({accounts}: ImportPreview, choices: ImportChoices): {account: Account; proposal: OpeningProposal} | null {
+export function findOpeningQuestion(
+  {accounts}: ImportPreview,
+  choices: ImportChoices,
+): {account: Account; proposal: OpeningProposal} | null {
   for (const previewAccount of accounts) {
     const {account} = previewAccount;
     const isUnanswered = account.openingBalance !== 0 && !choices.openingBalances.has(account.id);

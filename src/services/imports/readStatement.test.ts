@@ -83,8 +83,10 @@ describe('OFX', () => {
 
   test('takes signs from the types when no amount has one, and asks', async () => {
     const {rows, requiredInputs} = await readTestStatement(
-      wrapTransactions('<STMTTRN><TRNTYPE>DEBIT<DTPOSTED>20270313<TRNAMT>5.00<NAME>A</STMTTRN>' +
-'<STMTTRN><TRNTYPE>CREDIT<DTPOSTED>20270314<TRNAMT>7.00<NAME>B</STMTTRN>'),
+      wrapTransactions(
+        '<STMTTRN><TRNTYPE>DEBIT<DTPOSTED>20270313<TRNAMT>5.00<NAME>A</STMTTRN>' +
+          '<STMTTRN><TRNTYPE>CREDIT<DTPOSTED>20270314<TRNAMT>7.00<NAME>B</STMTTRN>',
+      ),
     );
 
     expect([rows[0].amount, requiredInputs]).toEqual([-500, ['sign']]);

@@ -39,7 +39,14 @@ export function AccountsStep({draft, onContinue}: AccountsStepProps): ReactNode 
   async function chooseAccount(label: string, index: number): Promise<void> {
     const accountId = await chooseOption<number | null>({
       title: `Import ${label} into`,
-      options: [...options, {value: null, label: SKIP_LABEL, leading: <IconAvatar icon="cancel" color={PALETTE.grey} />}],
+      options: [
+        ...options,
+        {
+          value: null,
+          label: SKIP_LABEL,
+          leading: <IconAvatar icon="cancel" color={PALETTE.grey} />,
+        },
+      ],
       selectedValue: accountIds[index],
     });
     if (accountId !== undefined) {
@@ -50,7 +57,13 @@ export function AccountsStep({draft, onContinue}: AccountsStepProps): ReactNode 
   const accountRows =
     labels.length === 1
       ? options.map(({value, label, leading}) => (
-          <RadioRow key={value} title={label} leading={leading} isSelected={accountIds[0] === value} onSelect={() => setAccountIds([value])} />
+          <RadioRow
+            key={value}
+            title={label}
+            leading={leading}
+            isSelected={accountIds[0] === value}
+            onSelect={() => setAccountIds([value])}
+          />
         ))
       : labels.map((label, index) => {
           const option = options.find(({value}) => value === accountIds[index]);
@@ -69,11 +82,20 @@ export function AccountsStep({draft, onContinue}: AccountsStepProps): ReactNode 
   return (
     <ScrollScreen
       title="Import statement"
-      footer={<AppButton title="Continue" isDisabled={accountIds.every(id => id === null)} onPress={() => onContinue(accountIds)} />}>
+      footer={
+        <AppButton
+          title="Continue"
+          isDisabled={accountIds.every(id => id === null)}
+          onPress={() => onContinue(accountIds)}
+        />
+      }>
       {labels.length === 1 ? (
         <StepHeading title="Which account is this statement for?" message={draft.fileName} />
       ) : (
-        <StepHeading title={`This file has ${labels.length} accounts`} message={`Choose where each account in ${draft.fileName} belongs.`} />
+        <StepHeading
+          title={`This file has ${labels.length} accounts`}
+          message={`Choose where each account in ${draft.fileName} belongs.`}
+        />
       )}
       <RowCard>
         {accountRows}

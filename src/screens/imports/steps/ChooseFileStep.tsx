@@ -21,8 +21,20 @@ export function ChooseFileStep({problem, isBusy, onChooseFile}: ChooseFileStepPr
   return (
     <ScrollScreen
       title="Import statement"
-      actions={[{icon: 'history', label: 'Import history', onPress: () => navigation.navigate('ImportHistory')}]}
-      footer={<AppButton title={problem ? 'Choose another file' : 'Choose file'} isBusy={isBusy} onPress={onChooseFile} />}>
+      actions={[
+        {
+          icon: 'history',
+          label: 'Import history',
+          onPress: () => navigation.navigate('ImportHistory'),
+        },
+      ]}
+      footer={
+        <AppButton
+          title={problem ? 'Choose another file' : 'Choose file'}
+          isBusy={isBusy}
+          onPress={onChooseFile}
+        />
+      }>
       {problem ? (
         <EmptyState illustration="file-alert-outline" tone="warning" {...problem} />
       ) : (

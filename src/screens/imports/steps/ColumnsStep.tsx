@@ -21,7 +21,8 @@ import {useSampleStatement} from './useSampleStatement';
 const SAMPLE_ROW_COUNT = 3;
 const SWAP_LABEL = 'Swap money in and out';
 const NUMBER_LABELS: Record<DecimalSeparator, string> = {'.': '1,234.56', ',': '1.234,56'};
-const UNSURE_TEXT = 'This file can be read in more than one way. Check that these rows match your statement.';
+const UNSURE_TEXT =
+  'This file can be read in more than one way. Check that these rows match your statement.';
 const UNREADABLE_TEXT =
   'Some accented letters in this file can’t be read. Dates and amounts are not affected. For exact names, save the file as “CSV UTF-8”.';
 
@@ -32,7 +33,12 @@ function SampleCard({sample}: {sample: Statement | null}): ReactNode {
   return (
     <RowCard>
       {rows.map(({payee, date, amount}, index) => (
-        <ListRow key={index} title={payee || 'No description'} subtitle={formatDate(date, 'long')} trailing={<MoneyText isSigned amount={amount} />} />
+        <ListRow
+          key={index}
+          title={payee || 'No description'}
+          subtitle={formatDate(date, 'long')}
+          trailing={<MoneyText isSigned amount={amount} />}
+        />
       ))}
       {rejectedRows.map(row => (
         <RejectedListRow key={`line ${row.lineNumber}`} row={row} />
@@ -45,12 +51,17 @@ function SampleCard({sample}: {sample: Statement | null}): ReactNode {
 export function ColumnsStep({source, prepared, onAnswer}: QuestionProps): ReactNode {
   const chooseOption = useChoiceSheet();
   const [answers, setAnswers] = useState(prepared.layout.answers);
-  const {settings} = useMemo(() => resolveSettings(source, prepared.context, prepared.rememberedAnswers, answers), [source, prepared, answers]);
+  const {settings} = useMemo(
+    () => resolveSettings(source, prepared.context, prepared.rememberedAnswers, answers),
+    [source, prepared, answers],
+  );
   const sample = useSampleStatement(source, settings);
   const {columns, dateOrder, decimalSeparator, isSignInverted} = settings;
   const isRequired = prepared.requiredInputs.includes('columns');
   const hasUnreadableText = source.format === 'csv' && source.hasUnreadableText;
-  const isComplete = !columns || (columns.date !== null && (columns.amount ?? columns.debit ?? columns.credit) !== null);
+  const isComplete =
+    !columns ||
+    (columns.date !== null && (columns.amount ?? columns.debit ?? columns.credit) !== null);
 
   async function chooseFormat<Value extends FileDateOrder | DecimalSeparator>(
     key: 'dateOrder' | 'decimalSeparator',
@@ -74,8 +85,15 @@ export function ColumnsStep({source, prepared, onAnswer}: QuestionProps): ReactN
           onPress={() => onAnswer(isRequired ? {...answers, columns, decimalSeparator} : answers)}
         />
       }>
-      {!isComplete && <Notice tone="warning" text="Choose the column with the date, and the column or columns with the amounts." />}
-      {isComplete && isRequired && <Notice text={hasUnreadableText ? UNREADABLE_TEXT : UNSURE_TEXT} />}
+      {!isComplete && (
+        <Notice
+          tone="warning"
+          text="Choose the column with the date, and the column or columns with the amounts."
+        />
+      )}
+      {isComplete && isRequired && (
+        <Notice text={hasUnreadableText ? UNREADABLE_TEXT : UNSURE_TEXT} />
+      )}
       <View>
         <SectionHeader title="How the first rows will look" />
         <SampleCard sample={sample} />
@@ -83,18 +101,36 @@ export function ColumnsStep({source, prepared, onAnswer}: QuestionProps): ReactN
       {source.format === 'csv' && columns && (
         <View>
           <SectionHeader title="Columns in the file" />
-          <ColumnFields table={source} columns={columns} onChange={changed => setAnswers({...answers, columns: changed})} />
+          <ColumnFields
+            table={source}
+            columns={columns}
+            onChange={changed => setAnswers({...answers, columns: changed})}
+          />
         </View>
       )}
       <View>
         <SectionHeader title="Format" />
         <RowCard>
-          <ValueRow label="Date format" value={DATE_ORDER_LABELS[dateOrder]} onPress={() => chooseFormat('dateOrder', 'Date format', DATE_ORDER_LABELS)} />
-          <ValueRow label="Numbers" value={NUMBER_LABELS[decimalSeparator]} onPress={() => chooseFormat('decimalSeparator', 'Numbers', NUMBER_LABELS)} />
+          <ValueRow
+            label="Date format"
+            value={DATE_ORDER_LABELS[dateOrder]}
+            onPress={() => chooseFormat('dateOrder', 'Date format', DATE_ORDER_LABELS)}
+          />
+          <ValueRow
+            label="Numbers"
+            value={NUMBER_LABELS[decimalSeparator]}
+            onPress={() => chooseFormat('decimalSeparator', 'Numbers', NUMBER_LABELS)}
+          />
           <ListRow
             title={SWAP_LABEL}
             subtitle="For a file that shows spending without a minus."
-            accessory={<Toggle label={SWAP_LABEL} value={isSignInverted} onChange={value => setAnswers({...answers, isSignInverted: value})} />}
+            accessory={
+              <Toggle
+                label={SWAP_LABEL}
+                value={isSignInverted}
+                onChange={value => setAnswers({...answers, isSignInverted: value})}
+              />
+            }
           />
         </RowCard>
       </View>

@@ -21,13 +21,23 @@ interface EntryQuestionStepProps {
 }
 
 /** Asks whether a row is a payment or transfer that the user typed. */
-export function EntryQuestionStep({row, remainingCount, onAnswer}: EntryQuestionStepProps): ReactNode {
+export function EntryQuestionStep({
+  row,
+  remainingCount,
+  onAnswer,
+}: EntryQuestionStepProps): ReactNode {
   const {formatDate} = useFormatter();
   const {payee, date, amount} = row.source;
   const match = requireValue(row.match, 'The match of an undecided row');
   const sides = [
     {heading: 'On the statement', title: payee, date, icon: 'bank-outline', color: PALETTE.blue},
-    {heading: 'You entered', title: match.displayPayee, date: match.date, icon: 'pencil-outline', color: PALETTE.purple},
+    {
+      heading: 'You entered',
+      title: match.displayPayee,
+      date: match.date,
+      icon: 'pencil-outline',
+      color: PALETTE.purple,
+    },
   ] as const;
   return (
     <ScrollScreen

@@ -35,11 +35,13 @@ export const DATE_ORDER_LABELS: Record<FileDateOrder, string> = {
 const QUESTIONS = {
   dateOrder: {
     title: 'Which dates are right?',
-    message: 'The dates in this file can be read more than one way. Your answer is remembered for this account.',
+    message:
+      'The dates in this file can be read more than one way. Your answer is remembered for this account.',
   },
   sign: {
     title: 'Which way did the money go?',
-    message: 'Banks differ in how they write spending. Choose the one where purchases have a minus. Your answer is remembered for this account.',
+    message:
+      'Banks differ in how they write spending. Choose the one where purchases have a minus. Your answer is remembered for this account.',
   },
 };
 const SAMPLE_ROW_COUNT = 3;
@@ -48,7 +50,10 @@ const SAMPLE_ROW_COUNT = 3;
 function listOptions(question: keyof typeof QUESTIONS, settings: ParseSettings): Option[] {
   if (question === 'dateOrder') {
     const orders = new Set<FileDateOrder>([settings.dateOrder, 'DMY', 'MDY']);
-    return [...orders].map(dateOrder => ({title: DATE_ORDER_LABELS[dateOrder], answer: {dateOrder}}));
+    return [...orders].map(dateOrder => ({
+      title: DATE_ORDER_LABELS[dateOrder],
+      answer: {dateOrder},
+    }));
   }
   return [settings.isSignInverted, !settings.isSignInverted].map(isSignInverted => ({
     title: isSignInverted ? 'Swap money in and out' : 'Keep the file’s signs',
@@ -56,7 +61,13 @@ function listOptions(question: keyof typeof QUESTIONS, settings: ParseSettings):
   }));
 }
 
-function SampleRows({source, settings}: {source: StatementSource; settings: ParseSettings}): ReactNode {
+function SampleRows({
+  source,
+  settings,
+}: {
+  source: StatementSource;
+  settings: ParseSettings;
+}): ReactNode {
   const {formatDate} = useFormatter();
   const rows = useSampleStatement(source, settings)?.rows.slice(0, SAMPLE_ROW_COUNT);
   return (
@@ -76,20 +87,38 @@ function SampleRows({source, settings}: {source: StatementSource; settings: Pars
 }
 
 /** Asks one question by showing the same rows under each answer. */
-export function FormatQuestionStep({question, source, prepared, onAnswer}: QuestionProps & {question: keyof typeof QUESTIONS}): ReactNode {
+export function FormatQuestionStep({
+  question,
+  source,
+  prepared,
+  onAnswer,
+}: QuestionProps & {question: keyof typeof QUESTIONS}): ReactNode {
   const options = useMemo(
-    () => listOptions(question, prepared.settings).map(option => ({...option, settings: {...prepared.settings, ...option.answer}})),
+    () =>
+      listOptions(question, prepared.settings).map(option => ({
+        ...option,
+        settings: {...prepared.settings, ...option.answer},
+      })),
     [question, prepared.settings],
   );
   const [selectedIndex, setSelectedIndex] = useState(0);
   return (
     <ScrollScreen
       title="Import statement"
-      footer={<AppButton title="Continue" onPress={() => onAnswer(options[selectedIndex]?.answer ?? {})} />}>
+      footer={
+        <AppButton
+          title="Continue"
+          onPress={() => onAnswer(options[selectedIndex]?.answer ?? {})}
+        />
+      }>
       <StepHeading {...QUESTIONS[question]} />
       {options.map(({title, settings}, index) => (
         <RowCard key={title}>
-          <RadioRow title={title} isSelected={index === selectedIndex} onSelect={() => setSelectedIndex(index)} />
+          <RadioRow
+            title={title}
+            isSelected={index === selectedIndex}
+            onSelect={() => setSelectedIndex(index)}
+          />
           <SampleRows source={source} settings={settings} />
         </RowCard>
       ))}

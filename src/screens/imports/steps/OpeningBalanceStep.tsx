@@ -20,14 +20,25 @@ interface OpeningBalanceStepProps {
 }
 
 /** Asks for the balance before rows that are older than the account's opening balance. */
-export function OpeningBalanceStep({account, proposal, onAnswer}: OpeningBalanceStepProps): ReactNode {
+export function OpeningBalanceStep({
+  account,
+  proposal,
+  onAnswer,
+}: OpeningBalanceStepProps): ReactNode {
   const formatter = useFormatter();
   const {formatDate, formatMoney, formatAmountInput} = formatter;
   const {control, handleSubmit} = useForm({
-    resolver: zodResolver(z.object({amount: createAmountSchema(formatter, 'nonNegative'), isOwed: z.boolean()})),
-    defaultValues: {amount: formatAmountInput(Math.abs(proposal.amount)), isOwed: proposal.amount < 0},
+    resolver: zodResolver(
+      z.object({amount: createAmountSchema(formatter, 'nonNegative'), isOwed: z.boolean()}),
+    ),
+    defaultValues: {
+      amount: formatAmountInput(Math.abs(proposal.amount)),
+      isOwed: proposal.amount < 0,
+    },
   });
-  const submit = handleSubmit(({amount, isOwed}) => onAnswer(getSignedAmount({amount, direction: isOwed ? 'out' : 'in'})));
+  const submit = handleSubmit(({amount, isOwed}) =>
+    onAnswer(getSignedAmount({amount, direction: isOwed ? 'out' : 'in'})),
+  );
   return (
     <FormScreen title="Earlier balance" footer={<AppButton title="Continue" onPress={submit} />}>
       <StepHeading
@@ -35,8 +46,17 @@ export function OpeningBalanceStep({account, proposal, onAnswer}: OpeningBalance
         message={`${account.name} opens with ${formatMoney(account.openingBalance)} on ${formatDate(account.openingDate, 'long')}. This file goes back further, so it needs the earlier balance, or those rows would count twice.`}
       />
       <RowCard>
-        <AmountField control={control} name="amount" label="Balance" hint="Worked out from the file. Check it against your statement." />
-        <ToggleField control={control} name="isOwed" label={account.type === 'card' ? 'Owed on the card' : 'Overdrawn'} />
+        <AmountField
+          control={control}
+          name="amount"
+          label="Balance"
+          hint="Worked out from the file. Check it against your statement."
+        />
+        <ToggleField
+          control={control}
+          name="isOwed"
+          label={account.type === 'card' ? 'Owed on the card' : 'Overdrawn'}
+        />
       </RowCard>
     </FormScreen>
   );

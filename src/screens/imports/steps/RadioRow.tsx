@@ -10,10 +10,20 @@ interface RadioRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leadi
 
 export function RadioRow({isSelected, onSelect, ...props}: RadioRowProps): ReactNode {
   return (
-    <Touchable role="radio" aria-label={props.title} aria-checked={isSelected} feedback="highlight" onPress={() => onSelect()}>
+    <Touchable
+      role="radio"
+      aria-label={props.title}
+      aria-checked={isSelected}
+      feedback="highlight"
+      onPress={() => onSelect()}>
       <ListRow
         {...props}
-        trailing={<Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} color={isSelected ? 'accent' : 'secondary'} />}
+        trailing={
+          <Icon
+            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+            color={isSelected ? 'accent' : 'secondary'}
+          />
+        }
       />
     </Touchable>
   );

@@ -35,7 +35,11 @@ function getLineNumber(item: ListItem): number {
 
 function listFilters({rows, rejectedRows}: ImportPreview): {label: string; items: ListItem[]}[] {
   const allItems =
-    rejectedRows.length === 0 ? rows : [...rows, ...rejectedRows].sort((left, right) => getLineNumber(left) - getLineNumber(right));
+    rejectedRows.length === 0
+      ? rows
+      : [...rows, ...rejectedRows].sort(
+          (left, right) => getLineNumber(left) - getLineNumber(right),
+        );
   return [
     {label: 'All', items: allItems},
     {label: 'Duplicates', items: rows.filter(row => row.match !== null)},
@@ -46,15 +50,23 @@ function listFilters({rows, rejectedRows}: ImportPreview): {label: string; items
   ].filter(({items}) => items.length > 0);
 }
 
-export function ReviewStep({isBusy, onImport, ...props}: PreviewProps & {isBusy: boolean; onImport: () => void}): ReactNode {
+export function ReviewStep({
+  isBusy,
+  onImport,
+  ...props
+}: PreviewProps & {isBusy: boolean; onImport: () => void}): ReactNode {
   const {preview, choices, onChange, onOpenStep} = props;
   const showSheet = useBottomSheet();
   const chooseOption = useChoiceSheet();
   const filters = useMemo(() => listFilters(preview), [preview]);
   const [filterIndex, setFilterIndex] = useState(0);
   const items = filters[filterIndex]?.items ?? [];
-  const includedCount = useMemo(() => listIncludedRows(preview.rows, choices).length, [preview, choices]);
-  const isAlreadyImported = preview.rows.length > 0 && includedCount === 0 && preview.rows.every(row => row.match !== null);
+  const includedCount = useMemo(
+    () => listIncludedRows(preview.rows, choices).length,
+    [preview, choices],
+  );
+  const isAlreadyImported =
+    preview.rows.length > 0 && includedCount === 0 && preview.rows.every(row => row.match !== null);
 
   async function showDetails(row: PreviewRow): Promise<void> {
     const isLinkAccepted = getAcceptedLink(preview, row, choices) !== null;
@@ -85,7 +97,9 @@ export function ReviewStep({isBusy, onImport, ...props}: PreviewProps & {isBusy:
   const header = (
     <View style={styles.header}>
       <PreviewSummary {...props} />
-      {isAlreadyImported && <Notice tone="success" text="Everything in this file is already in your books." />}
+      {isAlreadyImported && (
+        <Notice tone="success" text="Everything in this file is already in your books." />
+      )}
       <PillScroller>
         {filters.map((filter, index) => (
           <Pill

@@ -4,7 +4,10 @@ import {StatementSource, convertSample} from '../../../services/imports/readStat
 import type {ParseSettings, Statement} from '../../../services/imports/statement';
 
 /** Returns the file's first rows as `settings` read them. `settings` must keep its identity. */
-export function useSampleStatement(source: StatementSource, settings: ParseSettings): Statement | null {
+export function useSampleStatement(
+  source: StatementSource,
+  settings: ParseSettings,
+): Statement | null {
   const {currency} = useReferenceData().business;
   const [sample, setSample] = useState<Statement | null>(null);
   useEffect(() => {

@@ -173,7 +173,8 @@ function createPairCandidate(
       : hasNegatives(right) && !hasNegatives(left);
   const [debit, credit] = isCreditFirst ? [right, left] : [left, right];
   // A column of cheque numbers also alternates with the credits.
-  const valueScore = looksLikeMoney(left) && looksLikeMoney(right) ? SCORES.unnamedPair : SCORES.unnamedInteger + 1;
+  const valueScore =
+    looksLikeMoney(left) && looksLikeMoney(right) ? SCORES.unnamedPair : SCORES.unnamedInteger + 1;
   const unnamedScore = left.role === 'amount' ? SCORES.halfNamedPair : valueScore;
   const score = [unnamedScore, SCORES.halfNamedPair, SCORES.namedPair][sideRoles.size] ?? 0;
   const zeroCount = countWhere(

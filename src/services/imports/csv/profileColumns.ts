@@ -85,7 +85,10 @@ function profileColumn(
     kind = 'empty';
   } else if (countWhere(filledTexts, text => isDateCell(table, text, index)) >= minCount) {
     kind = 'date';
-  } else if (tokens.length >= minCount || (isMoneyRole && filledTexts.some(text => /\d/.test(text)))) {
+  } else if (
+    tokens.length >= minCount ||
+    (isMoneyRole && filledTexts.some(text => /\d/.test(text)))
+  ) {
     kind = 'number';
   }
   const amounts = kind === 'number' ? texts.map(text => parseAmountCell(table, text, format)) : [];

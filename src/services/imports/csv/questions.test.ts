@@ -62,7 +62,9 @@ describe('sign', () => {
   });
 
   test('takes cheque numbers for neither of two unnamed amount columns', async () => {
-    const result = await readTestStatement('13/03/2027,Cheque,122,-76.00,\n14/03/2027,Alder,,,90.00\n');
+    const result = await readTestStatement(
+      '13/03/2027,Cheque,122,-76.00,\n14/03/2027,Alder,,,90.00\n',
+    );
 
     expect([result.requiredInputs, result.rows[0].amount]).toEqual([[], -7600]);
   });

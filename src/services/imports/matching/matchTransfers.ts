@@ -13,7 +13,6 @@ import {CANDIDATE_FIELDS, DatedRow, createCandidateSource} from './loadCandidate
 import {isNamedInRow} from './matchBooks';
 import {matchNearest} from './matchNearest';
 
-
 const TRANSFER_WORD =
   /\b(transfer|tfr|xfer|trf|umbuchung|übertrag|traspaso|giroconto|overboeking)\b/i;
 

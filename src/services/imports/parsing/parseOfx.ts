@@ -142,7 +142,11 @@ export async function parseOfx(text: string, options: ProgressOptions): Promise<
     : statements
         .flatMap(statement => statement.transactions)
         .map(({values}) => DEBIT_TYPES.test(values.get('trntype') ?? ''));
-  if (debitFlags.includes(false)) {records.filter((_, index) => debitFlags[index]).forEach(record => (record.amountText = `-${record.amountText}`));}
+  if (debitFlags.includes(false)) {
+    records
+      .filter((_, index) => debitFlags[index])
+      .forEach(record => (record.amountText = `-${record.amountText}`));
+  }
 
   return {
     format: 'ofx',
