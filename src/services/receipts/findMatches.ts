@@ -36,7 +36,7 @@ const MATCH_FIELDS = {
 };
 const DAY_WINDOW = 30;
 const CANDIDATE_LIMIT = 200;
-const MATCH_LIMIT = 50;
+const MATCH_LIMIT = 25;
 /** A tip can raise the card payment above the receipt's total by this ratio. */
 const MAX_TIP_RATIO = 0.3;
 

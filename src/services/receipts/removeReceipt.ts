@@ -8,6 +8,7 @@ import {resolveReviewItems} from '../inbox/reviewItems';
 import {loadReferenceData} from '../settings/referenceData';
 import {unlinkReceipt} from './linkReceipt';
 import {RECEIPTS_DIRECTORY} from './saveReceipt';
+import {SHARED_RECEIPT_DIRECTORY} from './shareReceipt';
 
 /** Returns a receipt to the inbox. */
 export function detachReceipt(database: Database, receiptId: number): Promise<void> {
@@ -42,4 +43,5 @@ export async function deleteReceipt(
     await session.db.delete(receipts).where(eq(receipts.id, receiptId));
   });
   await removeUnusedImages(books, files);
+  await files.remove(SHARED_RECEIPT_DIRECTORY);
 }

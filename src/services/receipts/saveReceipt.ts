@@ -3,7 +3,6 @@ import type {Books} from '../../database/booksDirectory';
 import {getNextId} from '../../database/bulk';
 import type {Database, Session} from '../../database/database';
 import {receipts} from '../../database/schema';
-import type {FieldConfidence} from '../../database/schema/receipts';
 import type {FileStore} from '../../platform/files';
 import type {Receipt} from '../../types';
 import {openReviewItems} from '../inbox/reviewItems';
@@ -11,7 +10,7 @@ import {loadReferenceData} from '../settings/referenceData';
 import {insertTransaction} from '../transactions/addTransaction';
 import {linkReceipt} from './linkReceipt';
 import {loadReceipt} from './loadReceipts';
-import {RECEIPT_FIELD_NAMES, ReceiptValues, receiptValuesSchema} from './receiptValues';
+import {ReceiptValues, listFieldConfidences, receiptValuesSchema} from './receiptValues';
 import type {Scan} from './scanReceipt';
 
 export const RECEIPTS_DIRECTORY = 'receipts';
@@ -24,16 +23,6 @@ export interface NewReceipt {
   values: ReceiptValues;
   /** Without one, the receipt waits in the inbox. */
   target?: MatchTarget;
-}
-
-/** A value that the user changed no longer comes from its box. */
-function listFieldConfidences({fields}: Scan, values: ReceiptValues): FieldConfidence[] {
-  return RECEIPT_FIELD_NAMES.flatMap(field => {
-    const extracted = fields[field];
-    return extracted?.value === values[field]
-      ? {field, conf: extracted.confidence, box: extracted.box}
-      : [];
-  });
 }
 
 async function linkToTarget(
@@ -65,7 +54,10 @@ export async function saveReceipt(
       ...values,
       id,
       imagePath,
-      fieldConf: listFieldConfidences(scan, values),
+      // A value that the user changed no longer comes from its box.
+      fieldConf: listFieldConfidences(scan.fields).filter(
+        ({field}) => scan.fields[field]?.value === values[field],
+      ),
       status: 'unmatched',
       createdAt: session.now,
     });

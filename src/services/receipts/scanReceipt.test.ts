@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import {
   CORRUPT_IMAGE_URI,
   PHOTO_URI,
-  createFakeReceiptCapabilities,
-} from '../../../dev/platform/test/fakeReceiptCapabilities';
+  createTestReceiptCapabilities,
+} from '../../../dev/platform/test/receiptCapabilities';
 import {TEST_TODAY, createTestStorage} from '../../../dev/testing/testBooks';
 import {FULL_CROP, convertCropToPixels, moveCropHandle, rotateCrop} from './crop';
 import {detectPaper} from './detectPaper';
@@ -13,7 +13,7 @@ const OPTIONS = {currency: 'GBP', dateOrder: 'DMY', today: TEST_TODAY};
 
 function createPlatform() {
   const {files} = createTestStorage();
-  return {files, ...createFakeReceiptCapabilities(files)};
+  return {files, ...createTestReceiptCapabilities(files)};
 }
 
 /** Draws printed paper from (30, 10) to (70, 90) on a table, in a photo of 100 × 100 pixels. */

@@ -7,6 +7,7 @@ import {
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import type {Camera, CameraViewProps} from '../receiptCapabilities';
+import {convertPathToUri} from './paths';
 
 function CameraView({ref, isActive, isTorchOn, onReady, onError}: CameraViewProps): ReactElement {
   const hasTorch = useCameraDevice('back')?.hasTorch ?? false;
@@ -17,7 +18,7 @@ function CameraView({ref, isActive, isTorchOn, onReady, onError}: CameraViewProp
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
       const {filePath} = await photoOutput.capturePhotoToFile({flashMode: 'off'}, {});
-      return `file://${encodeURI(filePath)}`;
+      return convertPathToUri(filePath);
     },
   }));
 

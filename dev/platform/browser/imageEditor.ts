@@ -4,14 +4,14 @@ import {requireValue} from '../../../src/utils/collections';
 import {Size, limitPixelCount} from '../../../src/utils/geometry';
 
 /** The browser applies the EXIF rotation. */
-export async function loadImage(uri: string): Promise<HTMLImageElement> {
+async function loadImage(uri: string): Promise<HTMLImageElement> {
   const image = new Image();
   image.src = uri;
   await image.decode();
   return image;
 }
 
-export function createContext({width, height}: Size): OffscreenCanvasRenderingContext2D {
+function createContext({width, height}: Size): OffscreenCanvasRenderingContext2D {
   const context = requireValue(new OffscreenCanvas(width, height).getContext('2d'), 'The context');
   context.imageSmoothingQuality = 'high';
   return context;

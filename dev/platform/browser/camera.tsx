@@ -62,6 +62,7 @@ export const browserCamera: Camera = {
       // Any other error means that there is no camera, which the viewfinder then reports.
       (error: Error) => error.name !== 'NotAllowedError',
     ),
-  openSettings: async () => alert('Allow the camera in the browser’s site settings.'),
+  // A page cannot open the browser's site settings.
+  openSettings: async () => console.info('Allow the camera in the site settings of the browser'),
   View: CameraView,
 };
