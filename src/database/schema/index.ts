@@ -5,6 +5,7 @@ export * from './invoices';
 export * from './payments';
 export * from './postings';
 export * from './receipts';
+export * from './remoteAnswers';
 export * from './reviewItems';
 export * from './rules';
 export * from './transactions';

@@ -1,4 +1,5 @@
 import type {Feature} from '../../navigation/feature';
+import {AiBackgroundTask} from './AiBackgroundTask';
 
 export type AiRoutes = {
   ModelStatus: undefined;
@@ -6,5 +7,9 @@ export type AiRoutes = {
 };
 
 export const aiFeature: Feature<AiRoutes> = {
-  screens: {},
+  screens: {
+    ModelStatus: () => require('./ModelStatusScreen').ModelStatusScreen,
+    RemoteAi: () => require('./RemoteAiScreen').RemoteAiScreen,
+  },
+  BackgroundTask: AiBackgroundTask,
 };
