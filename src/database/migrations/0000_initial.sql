@@ -293,6 +293,15 @@ CREATE TABLE `receipts` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `receipts_transaction_id_unique` ON `receipts` (`transaction_id`);--> statement-breakpoint
+CREATE TABLE `remote_answers` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`payee` text NOT NULL,
+	`category_id` integer,
+	`confidence` real NOT NULL,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `remote_answers_payee_unique` ON `remote_answers` (`payee`);--> statement-breakpoint
 CREATE TABLE `review_items` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
