@@ -1,11 +1,145 @@
-import {ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {ReactElement, ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {LinearTransition, SlideOutRight} from 'react-native-reanimated';
 import {AddButton} from '../../components/AddButton';
+import {IconAvatar} from '../../components/Avatar';
+import {CardSegment, RowCard} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {QueryView} from '../../components/QueryView';
+import {contentStyles} from '../../components/Screen';
+import {SectionHeader} from '../../components/SectionHeader';
 import {TabScreen} from '../../components/TabScreen';
+import {TextButton} from '../../components/TextButton';
+import {useDatabase} from '../../context/BooksContext';
+import {useBooksQuery} from '../../context/useBooksQuery';
+import {InboxSummary, loadInboxSummary} from '../../services/inbox/inboxSummary';
+import type {InboxItem} from '../../services/inbox/loadInbox';
+import {acceptAllSuggestions} from '../../services/inbox/payeeGroups';
+import {sumBy} from '../../utils/collections';
+import {PALETTE} from '../../utils/palette';
+import {formatCount} from '../../utils/text';
+import {useBulkRunner} from '../transactions/useBulkActions';
+import {useChangeAction} from '../transactions/useChangeAction';
+import {EmptyInbox} from './EmptyInbox';
+import {InboxRow} from './InboxRow';
+import {SummaryCard, useMonthName} from './SummaryCard';
+import {CATEGORY_SECTION, InboxEntry, createInboxEntries} from './inboxEntries';
+import {useInbox} from './useInbox';
+import {useOpenItem} from './useOpenItem';
+
+const ANIMATION_MS = 200;
+const ROW_EXIT = SlideOutRight.duration(ANIMATION_MS);
+const ROW_MOVE = LinearTransition.duration(ANIMATION_MS);
+
+function AcceptAllButton({items}: {items: InboxItem[]}): ReactNode {
+  const database = useDatabase();
+  const runBulk = useBulkRunner();
+  const suggestedCount = sumBy(items, item =>
+    item.kind === 'category' && item.suggestion ? item.transactionCount : 0,
+  );
+  const acceptAll = useChangeAction(
+    () =>
+      runBulk('Accepting suggestions', suggestedCount, options =>
+        acceptAllSuggestions(database, options),
+      ),
+    {describeChange: ({changedCount}) => `${formatCount(changedCount, 'transaction')} confirmed`},
+  );
+  return suggestedCount > 0 && <TextButton title="Accept all" onPress={acceptAll.run} />;
+}
+
+function SortedForYouRow({summary}: {summary: InboxSummary}): ReactNode {
+  const navigation = useNavigation();
+  const monthName = useMonthName(summary.months.at(-1)?.month);
+  return (
+    <RowCard style={styles.sortedCard}>
+      <ListRow
+        title="Sorted for you"
+        subtitle={`${formatCount(summary.automaticCount, 'transaction')} in ${monthName}`}
+        leading={<IconAvatar icon="creation-outline" color={PALETTE.green} />}
+        hasChevron
+        onPress={() => navigation.navigate('AutomaticallySorted')}
+      />
+    </RowCard>
+  );
+}
 
 export function InboxScreen(): ReactNode {
+  const query = useInbox();
+  const {data: summary} = useBooksQuery(['inboxSummary'], loadInboxSummary);
+  const openItem = useOpenItem();
+  const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
+  const inbox = query.error ? undefined : query.data;
+  const entries = inbox ? createInboxEntries(inbox, expandedTitles) : [];
+
+  function renderEntry({item: entry}: {item: InboxEntry}): ReactElement {
+    switch (entry.type) {
+      case 'section':
+        return (
+          <View style={styles.section}>
+            <SectionHeader
+              title={entry.title}
+              count={entry.count}
+              trailing={
+                entry.title === CATEGORY_SECTION && <AcceptAllButton items={inbox?.items ?? []} />
+              }
+            />
+          </View>
+        );
+      case 'item':
+        return (
+          <Animated.View exiting={ROW_EXIT}>
+            <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
+              <InboxRow item={entry.item} onPress={() => openItem(entry.item)} />
+            </CardSegment>
+          </Animated.View>
+        );
+      case 'expander':
+        return (
+          <CardSegment isFirst={false} isLast>
+            <TextButton
+              title={`Show ${entry.hiddenCount} more`}
+              onPress={() => setExpandedTitles([...expandedTitles, entry.title])}
+            />
+          </CardSegment>
+        );
+    }
+  }
+
   return (
     <TabScreen title="Inbox">
+      <Animated.FlatList
+        data={entries}
+        renderItem={renderEntry}
+        itemLayoutAnimation={ROW_MOVE}
+        skipEnteringExitingAnimations
+        initialNumToRender={16}
+        windowSize={7}
+        contentContainerStyle={contentStyles.tabList}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SummaryCard summary={summary} />
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.placeholder}>
+            <QueryView query={query}>{() => <EmptyInbox summary={summary} />}</QueryView>
+          </View>
+        }
+        ListFooterComponent={
+          entries.length > 0 && summary?.automaticCount ? (
+            <SortedForYouRow summary={summary} />
+          ) : null
+        }
+      />
       <AddButton />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {gap: 12},
+  section: {paddingTop: 6},
+  placeholder: {paddingTop: 12},
+  sortedCard: {marginTop: 16},
+});

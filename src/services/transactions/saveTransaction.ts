@@ -12,7 +12,13 @@ import {LinkedPaymentError} from './removeTransactions';
 import {storeTransactions} from './storeTransactions';
 import {suggestCategory} from './suggestForDraft';
 import {TransactionDraft, calculateDraftTax, setSplit} from './transactionDraft';
-import {confirmRecord, createTransactionRecord, isAutoApplied, setPayee} from './transactionRecord';
+import {
+  confirmRecord,
+  createTransactionRecord,
+  isAiSuggestion,
+  isAutoApplied,
+  setPayee,
+} from './transactionRecord';
 import {describeTransfer, releaseOtherSides, storeTransfer} from './transfers';
 
 /** Returns whether the fields differ that a payment and a duplicate item depend on. */
@@ -53,8 +59,8 @@ async function decideSuggestion(
   if (id !== undefined && allocation.kind !== 'automatic') {
     return suggestion;
   }
-  const isAi = suggestion?.source === 'localAi' || suggestion?.source === 'remoteAi';
-  return (await suggestCategory(session, reference, record)) ?? (isAi ? suggestion : null);
+  const aiSuggestion = isAiSuggestion(suggestion) ? suggestion : null;
+  return (await suggestCategory(session, reference, record)) ?? aiSuggestion;
 }
 
 function applyAllocation(

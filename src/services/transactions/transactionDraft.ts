@@ -85,12 +85,18 @@ export function calculateDraftTax(
   return isUnedited ? {taxCodeId, taxAmount, taxSource, isTaxPosted} : tax;
 }
 
-/** Returns the part of `amount` that neither `lines` nor invoice payments account for. */
-export function calculateSplitRemainder(
-  {amount, linkedAmount}: Pick<Transaction, 'amount' | 'linkedAmount'>,
-  lines: {amount: number}[],
-): number {
-  return amount - linkedAmount - sumBy(lines, line => line.amount);
+/**
+ * Gives a lone null among `lineAmounts` what the other lines leave of `grossAmount`. Returns the
+ * amounts, and the remainder that no line accounts for.
+ */
+export function completeSplitAmounts(
+  grossAmount: number,
+  lineAmounts: (number | null)[],
+): {amounts: number[]; remainder: number} {
+  const remainder = grossAmount - sumBy(lineAmounts, amount => amount ?? 0);
+  return lineAmounts.filter(amount => amount === null).length === 1
+    ? {amounts: lineAmounts.map(amount => amount ?? remainder), remainder: 0}
+    : {amounts: lineAmounts.map(amount => amount ?? 0), remainder};
 }
 
 function createSplitLine(reference: ReferenceData, input: SplitLineInput): SplitLine {
@@ -112,9 +118,9 @@ export function setSplit(
   inputs: SplitLineInput[],
 ): TransactionRecord {
   const grossAmount = record.amount - record.linkedAmount;
-  const remainder = calculateSplitRemainder(record, inputs);
-  if (remainder !== 0) {
-    throw new SplitSumError(grossAmount - remainder, grossAmount);
+  const lineSum = sumBy(inputs, line => line.amount);
+  if (lineSum !== grossAmount) {
+    throw new SplitSumError(lineSum, grossAmount);
   }
   const splits = inputs.map(
     input =>

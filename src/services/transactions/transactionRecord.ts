@@ -104,16 +104,22 @@ export function setCategory(
   return {...record, ...tax, categoryId, splits: []};
 }
 
+export function isAiSuggestion(suggestion: Suggestion | null): boolean {
+  return suggestion?.source === 'localAi' || suggestion?.source === 'remoteAi';
+}
+
 /** Returns whether `suggestion` may be applied to money moving in `direction` without review. */
 export function isAutoApplied(
   reference: ReferenceData,
   suggestion: Suggestion,
   direction: Direction,
 ): boolean {
-  const isAi = suggestion.source === 'localAi' || suggestion.source === 'remoteAi';
   const oppositeType = direction === 'in' ? 'expense' : 'income';
   const isAcrossDirection = reference.categories.get(suggestion.categoryId)?.type === oppositeType;
-  return suggestion.confidence >= AUTO_APPLY_CONFIDENCE && !(isAi && isAcrossDirection);
+  return (
+    suggestion.confidence >= AUTO_APPLY_CONFIDENCE &&
+    !(isAiSuggestion(suggestion) && isAcrossDirection)
+  );
 }
 
 /** Stores the pipeline's result on an unconfirmed record, and applies it when it is confident. */

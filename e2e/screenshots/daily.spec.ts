@@ -1,0 +1,79 @@
+import type {Page} from '@playwright/test';
+import {openRoute, pressButton, pressTab, test} from '../preview';
+import {captureScreen, openDemoBooks} from './capture';
+
+async function chooseCategory(page: Page, option: string): Promise<void> {
+  await pressButton(page, /^Category, /);
+  await pressButton(page, new RegExp(`^${option}`));
+}
+
+test('inbox', async ({page}) => {
+  await openDemoBooks(page);
+  await page.getByRole('button', {name: 'Accept all'}).waitFor();
+  await captureScreen(page, 'inbox');
+
+  await page
+    .getByRole('button', {name: /\? \d+%/})
+    .first()
+    .click();
+  await captureScreen(page, 'inbox-category');
+  await page.getByRole('heading', {name: /^Transaction$|^Filed together/}).waitFor();
+  await pressButton(page, /^\d+ \w+ \d{4}/);
+  await captureScreen(page, 'transaction-editor');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /\d+ \w+ and \d+ \w+/);
+  await captureScreen(page, 'inbox-duplicate');
+  await pressButton(page, 'Merge');
+  await captureScreen(page, 'inbox-next-item');
+  await pressButton(page, 'Back');
+
+  await openRoute(page, 'AutomaticallySorted');
+  await captureScreen(page, 'inbox-sorted');
+});
+
+test('transactions', async ({page}) => {
+  await openDemoBooks(page);
+  await pressTab(page, 'Transactions');
+  await captureScreen(page, 'transactions');
+
+  await pressButton(page, 'Dates');
+  await captureScreen(page, 'transactions-dates');
+  await pressButton(page, /^Last month/);
+  await captureScreen(page, 'transactions-filtered');
+
+  await pressButton(page, 'Select');
+  await page.getByRole('img', {name: 'Not selected'}).nth(1).click();
+  await captureScreen(page, 'transactions-selection');
+  await pressButton(page, 'Stop selecting');
+
+  await page.getByLabel('Search payee, note or amount').fill('zeppelin');
+  await captureScreen(page, 'transactions-no-results');
+
+  await pressButton(page, 'Show calendar');
+  await pressButton(page, 'Previous month');
+  await pressButton(page, /, in .*, out /);
+  await captureScreen(page, 'transactions-calendar');
+});
+
+test('new transaction', async ({page}) => {
+  await openDemoBooks(page);
+  await openRoute(page, 'TransactionEditor');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'transaction-errors');
+
+  await page.getByLabel('Amount', {exact: true}).fill('64.10');
+  await page.getByLabel('Payee', {exact: true}).fill('Fuel');
+  await page.getByText('Why this category?').waitFor();
+  await captureScreen(page, 'transaction-new');
+
+  await chooseCategory(page, 'Transfer between accounts');
+  await pressButton(page, 'Savings');
+  await captureScreen(page, 'transaction-transfer');
+
+  await chooseCategory(page, 'Split between categories');
+  await page.getByLabel('Amount of part 1').fill('40');
+  await page.getByRole('button', {name: 'Add a part'}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'transaction-split');
+});

@@ -1,0 +1,163 @@
+import {useNavigation} from '@react-navigation/native';
+import {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppButton} from '../../../components/AppButton';
+import {AppText} from '../../../components/AppText';
+import {CategoryAvatar} from '../../../components/Avatar';
+import {Card, RowCard} from '../../../components/Card';
+import {Chip} from '../../../components/Chip';
+import type {IconName} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {MoneyText} from '../../../components/MoneyText';
+import {Pill, PillGroup} from '../../../components/Pill';
+import {QueryView} from '../../../components/QueryView';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {SkeletonRows} from '../../../components/SkeletonRows';
+import {useChoiceSheet} from '../../../components/sheets/ChoiceSheet';
+import {listCategoryOptions} from '../../../components/sheets/referenceOptions';
+import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
+import {useBooksQuery} from '../../../context/useBooksQuery';
+import type {InboxItemOf} from '../../../services/inbox/loadInbox';
+import {PayeeGroup, listGroupMembers} from '../../../services/inbox/payeeGroups';
+import {listCommonCategoryIds} from '../../../services/transactions/suggestForDraft';
+import type {Direction} from '../../../types';
+import {ExplanationCard} from '../../transactions/ExplanationCard';
+import {useCategoriseGroup} from '../useInboxActions';
+import {ResolverProps, ResolverScreen} from './ResolverScreen';
+
+const MAX_MEMBER_COUNT = 20;
+const COMMON_CATEGORY_COUNT = 6;
+
+function GroupMembers({group}: {group: PayeeGroup}): ReactNode {
+  const navigation = useNavigation();
+  const {accounts} = useReferenceData();
+  const {formatDate} = useFormatter();
+  const {normPayee, direction, transactionCount} = group;
+  const query = useBooksQuery(['payeeGroupMembers', normPayee, direction], session =>
+    listGroupMembers(session, group, MAX_MEMBER_COUNT),
+  );
+  const pluralTitle =
+    transactionCount > MAX_MEMBER_COUNT ? `Latest ${MAX_MEMBER_COUNT}` : 'Filed together';
+  return (
+    <View>
+      <SectionHeader title={transactionCount === 1 ? 'Transaction' : pluralTitle} />
+      <QueryView query={query} placeholder={<SkeletonRows rowCount={1} />}>
+        {members => (
+          <RowCard>
+            {members.map(({id, date, amount, payee, accountId}) => (
+              <ListRow
+                key={id}
+                title={formatDate(date)}
+                subtitle={accounts.size > 1 ? `${accounts.get(accountId)?.name} · ${payee}` : payee}
+                trailing={<MoneyText amount={direction === 'in' ? amount : -amount} isSigned />}
+                hasChevron
+                onPress={() => navigation.navigate('TransactionEditor', {transactionId: id})}
+              />
+            ))}
+          </RowCard>
+        )}
+      </QueryView>
+    </View>
+  );
+}
+
+function CommonCategories({
+  direction,
+  onChoose,
+}: {
+  direction: Direction;
+  onChoose: (categoryId: number) => void;
+}): ReactNode {
+  const {categories} = useReferenceData();
+  const {data: categoryIds = []} = useBooksQuery(['commonCategories', direction], session =>
+    listCommonCategoryIds(session, direction),
+  );
+  return (
+    <Card style={styles.commonCategories}>
+      <AppText variant="strong" role="heading">
+        What was this for?
+      </AppText>
+      <AppText variant="caption">
+        Choose once, and this payee is sorted for you from now on.
+      </AppText>
+      <PillGroup>
+        {categoryIds
+          .slice(0, COMMON_CATEGORY_COUNT)
+          .flatMap(id => categories.get(id) ?? [])
+          .map(({id, name, icon}) => (
+            <Pill key={id} label={name} icon={icon as IconName} onPress={() => onChoose(id)} />
+          ))}
+      </PillGroup>
+    </Card>
+  );
+}
+
+export function CategoryResolver({
+  item,
+  ...props
+}: ResolverProps<InboxItemOf<'category'>>): ReactNode {
+  const reference = useReferenceData();
+  const {formatDate} = useFormatter();
+  const chooseOption = useChoiceSheet();
+  const categorise = useCategoriseGroup(item);
+  const {suggestion, direction, totalAmount, transactionCount} = item;
+
+  async function chooseCategory(): Promise<void> {
+    const options = listCategoryOptions(reference, direction);
+    const categoryId = await chooseOption({title: 'Category', options});
+    if (categoryId !== undefined) {
+      await categorise.run(categoryId);
+    }
+  }
+
+  const footer = suggestion ? (
+    <>
+      <AppButton kind="secondary" title="Other category" onPress={chooseCategory} />
+      <AppButton
+        title="Confirm"
+        isBusy={categorise.isPending}
+        onPress={() => categorise.run(suggestion.categoryId)}
+      />
+    </>
+  ) : (
+    <AppButton title="Choose a category" isBusy={categorise.isPending} onPress={chooseCategory} />
+  );
+  return (
+    <ResolverScreen title="Check the category" footer={footer} {...props}>
+      <Card style={styles.payee}>
+        <CategoryAvatar categoryId={suggestion?.categoryId ?? null} size={52} />
+        <AppText variant="heading" align="center" style={styles.name}>
+          {item.displayPayee || 'No description'}
+        </AppText>
+        <MoneyText
+          variant="figure"
+          amount={direction === 'in' ? totalAmount : -totalAmount}
+          isSigned
+        />
+        <AppText variant="caption" align="center" style={styles.date}>
+          {transactionCount === 1
+            ? formatDate(item.date, 'full')
+            : `${transactionCount} transactions, the latest on ${formatDate(item.date)}`}
+        </AppText>
+        {suggestion && <Chip label={reference.categories.get(suggestion.categoryId)?.name ?? ''} />}
+      </Card>
+      {suggestion ? (
+        <ExplanationCard
+          suggestion={suggestion}
+          categoryId={suggestion.categoryId}
+          onChooseCategory={categorise.run}
+        />
+      ) : (
+        <CommonCategories direction={direction} onChoose={categorise.run} />
+      )}
+      <GroupMembers group={item} />
+    </ResolverScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  payee: {alignItems: 'center'},
+  name: {marginTop: 8},
+  date: {marginBottom: 8},
+  commonCategories: {gap: 4, paddingBottom: 10},
+});

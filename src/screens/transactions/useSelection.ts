@@ -1,0 +1,43 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {BackHandler} from 'react-native';
+
+export interface Selection {
+  /** Null while the list is not selecting. */
+  ids: Set<number> | null;
+  select: (ids: number[]) => void;
+  toggle: (id: number) => void;
+  stop: () => void;
+}
+
+/** The selected rows of a list. They are dropped when `scope`, which identifies the rows, changes. */
+export function useSelection(scope: string): Selection {
+  const [ids, setIds] = useState<Set<number> | null>(null);
+  const [currentScope, setCurrentScope] = useState(scope);
+  if (scope !== currentScope) {
+    setCurrentScope(scope);
+    setIds(null);
+  }
+  const isSelecting = ids !== null;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isSelecting) {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+          setIds(null);
+          return true;
+        });
+        return () => subscription.remove();
+      }
+    }, [isSelecting]),
+  );
+
+  function toggle(id: number): void {
+    setIds(current => {
+      const nextIds = new Set(current);
+      return nextIds.delete(id) ? nextIds : nextIds.add(id);
+    });
+  }
+
+  return {ids, toggle, select: nextIds => setIds(new Set(nextIds)), stop: () => setIds(null)};
+}
