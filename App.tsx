@@ -13,6 +13,7 @@ import {QueryProvider} from './src/context/QueryProvider';
 import {ThemeProvider} from './src/context/ThemeContext';
 import {AppNavigator} from './src/navigation';
 import type {DevicePlatform} from './src/platform';
+import {AppLockGate} from './src/screens/appLock/AppLockGate';
 
 interface AppProps {
   platform: DevicePlatform;
@@ -31,9 +32,13 @@ export function App({platform, initialMetrics}: AppProps): ReactNode {
                 <BooksProvider>
                   <ErrorBoundary>
                     <BusinessProvider>
-                      <OverlayProvider>
-                        <AppNavigator />
-                      </OverlayProvider>
+                      <AppLockGate>
+                        {isLocked => (
+                          <OverlayProvider isSuspended={isLocked}>
+                            <AppNavigator />
+                          </OverlayProvider>
+                        )}
+                      </AppLockGate>
                     </BusinessProvider>
                   </ErrorBoundary>
                 </BooksProvider>

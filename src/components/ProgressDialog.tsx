@@ -10,24 +10,19 @@ import {ProgressBar} from './ProgressBar';
 
 type Operation<T> = (options: ProgressOptions) => Promise<T>;
 
-interface ProgressDialogProps<T> {
+interface ProgressDialogProps {
   title: string;
-  operation: Operation<T>;
-  onSettled: (outcome: PromiseSettledResult<T>) => void;
+  /** Receives the function through which the running operation updates the bar. */
+  connect: (setFraction: (fraction: number) => void) => void;
+  onCancel: () => void;
 }
 
-function ProgressDialog<T>({title, operation, onSettled}: ProgressDialogProps<T>): ReactNode {
+function ProgressDialog({title, connect, onCancel}: ProgressDialogProps): ReactNode {
   const styles = useStyles();
   const dialogStyles = useDialogStyles();
   const [fraction, setFraction] = useState(0);
-  const [controller] = useState(() => new AbortController());
 
-  useEffect(() => {
-    operation({signal: controller.signal, onProgress: setFraction}).then(
-      value => onSettled({status: 'fulfilled', value}),
-      reason => onSettled({status: 'rejected', reason}),
-    );
-  }, [operation, controller, onSettled]);
+  useEffect(() => connect(setFraction), [connect]);
 
   return (
     <View
@@ -40,7 +35,7 @@ function ProgressDialog<T>({title, operation, onSettled}: ProgressDialogProps<T>
           {title}
         </AppText>
         <ProgressBar fraction={fraction} label={title} />
-        <AppButton kind="secondary" title="Cancel" onPress={() => controller.abort()} />
+        <AppButton kind="secondary" title="Cancel" onPress={onCancel} />
       </View>
     </View>
   );
@@ -50,13 +45,25 @@ function ProgressDialog<T>({title, operation, onSettled}: ProgressDialogProps<T>
 export function useProgressDialog(): <T>(title: string, operation: Operation<T>) => Promise<T> {
   const showOverlay = useOverlay();
   return async function runWithProgress<T>(title: string, operation: Operation<T>) {
-    const outcome = await showOverlay<PromiseSettledResult<T>>(close => (
-      <ProgressDialog title={title} operation={operation} onSettled={close} />
-    ));
-    if (outcome.status === 'rejected') {
-      throw outcome.reason;
-    }
-    return outcome.value;
+    const controller = new AbortController();
+    let showFraction: ((fraction: number) => void) | undefined;
+    const result = operation({
+      signal: controller.signal,
+      onProgress: fraction => showFraction?.(fraction),
+    });
+    await showOverlay<unknown>(close => {
+      result.then(close, close);
+      return (
+        <ProgressDialog
+          title={title}
+          connect={setFraction => {
+            showFraction = setFraction;
+          }}
+          onCancel={() => controller.abort()}
+        />
+      );
+    });
+    return result;
   };
 }
 

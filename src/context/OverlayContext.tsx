@@ -10,7 +10,12 @@ const DISMISS_DELAY_MS = 60;
 const [OverlayContext, useOverlay] = createRequiredContext<ShowOverlay>('OverlayContext');
 export {useOverlay};
 
-export function OverlayProvider({children}: PropsWithChildren): ReactNode {
+interface OverlayProviderProps extends PropsWithChildren {
+  /** Unmounts the overlays for the time being, because a native modal would cover the lock screen. */
+  isSuspended: boolean;
+}
+
+export function OverlayProvider({isSuspended, children}: OverlayProviderProps): ReactNode {
   const [overlays, setOverlays] = useState<{id: number; element: ReactNode}[]>([]);
   const nextId = useRef(0);
 
@@ -30,9 +35,7 @@ export function OverlayProvider({children}: PropsWithChildren): ReactNode {
   return (
     <OverlayContext value={showOverlay}>
       {children}
-      {overlays.map(({id, element}) => (
-        <Fragment key={id}>{element}</Fragment>
-      ))}
+      {!isSuspended && overlays.map(({id, element}) => <Fragment key={id}>{element}</Fragment>)}
     </OverlayContext>
   );
 }
