@@ -12,6 +12,7 @@ import {loadTransactionsWhere} from '../../src/services/transactions/loadTransac
 import {IsoDate, addDays, addMonths, getLocalDate, getMonthRange} from '../../src/utils/dates';
 import {parsePayee} from '../../src/utils/payee';
 import {VAT_REGISTERED_BUSINESS} from './businessSetups';
+import {addDemoReceipts} from './demoReceipts';
 import {addDemoReconciliation} from './demoReconciliation';
 import {DEMO_PAYEES, DemoScale, createDemoStatement} from './demoStatement';
 import {importStatement} from './importStatement';
@@ -118,5 +119,6 @@ export async function createDemoBooks(
   });
   await categoriseHistory(books, today);
   await addTypedDuplicate(books);
+  await addDemoReceipts(books, platform);
   await addDemoReconciliation(books, platform.clock);
 }

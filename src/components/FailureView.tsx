@@ -1,9 +1,9 @@
 import {PropsWithChildren, ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {createThemedStyles} from '../theme';
+import {getRootCauseMessage} from '../utils/errors';
 import {AppText} from './AppText';
 import {EmptyState} from './EmptyState';
-import {getRootCauseMessage} from './describeError';
 
 interface FailureViewProps extends PropsWithChildren {
   title: string;

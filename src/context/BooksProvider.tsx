@@ -2,6 +2,7 @@ import {PropsWithChildren, ReactNode, useCallback, useEffect, useState} from 're
 import {LaunchView} from '../components/LaunchView';
 import {OpenErrorView} from '../components/OpenErrorView';
 import {Books, openCurrentBooks} from '../database/booksDirectory';
+import {removeTemporaryFiles} from '../services/backup/temporaryFiles';
 import {BooksContext, ReplaceBooksContext} from './BooksContext';
 import {usePlatform} from './PlatformContext';
 
@@ -16,6 +17,7 @@ export function BooksProvider({children}: PropsWithChildren): ReactNode {
   const openBooks = useCallback(async () => {
     setState({status: 'opening'});
     try {
+      await removeTemporaryFiles(platform.files);
       setState({status: 'open', books: await openCurrentBooks(platform)});
     } catch (error) {
       setState({status: 'failed', error});

@@ -39,6 +39,16 @@ export async function openBooksAt(storage: BooksStorage, directory: string): Pro
   return {database: await openDatabase(storage, `${directory}/${DATABASE_FILE_NAME}`), directory};
 }
 
+/** Opens the books in `directory` for the duration of `operation`. */
+export async function withBooksAt<T>(
+  storage: BooksStorage,
+  directory: string,
+  operation: (books: Books) => Promise<T>,
+): Promise<T> {
+  const books = await openBooksAt(storage, directory);
+  return operation(books).finally(books.database.close);
+}
+
 export async function openCurrentBooks(storage: BooksStorage): Promise<Books> {
   const [generation = 1] = await listGenerations(storage.files);
   return openBooksAt(storage, getGenerationDirectory(generation));

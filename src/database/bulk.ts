@@ -3,6 +3,7 @@
 import {Column, SQL, getTableColumns, getTableName, is, sql} from 'drizzle-orm';
 import type {SelectResultFields} from 'drizzle-orm/query-builders/select.types';
 import type {SQLiteColumn, SQLiteTable} from 'drizzle-orm/sqlite-core';
+import type {SqliteConnection} from '../platform/sqlite';
 import {splitIntoChunks} from '../utils/collections';
 import type {Session} from './database';
 
@@ -26,26 +27,49 @@ export function aliasColumn<T extends SQLiteColumn>(
   >;
 }
 
+interface InsertTarget {
+  tableName: string;
+  columns: {name: string; dataType?: string}[];
+  conflictClause?: string;
+}
+
+/** Inserts `rows`, each an array in the order of `columns`, with one statement. */
+export async function insertJsonRows(
+  connection: SqliteConnection,
+  {tableName, columns, conflictClause = ''}: InsertTarget,
+  rows: unknown[],
+): Promise<void> {
+  const names = columns.map(column => `"${column.name}"`);
+  const values = columns.map(
+    (column, index) => `value ${column.dataType === 'json' ? '->' : '->>'} ${index}`,
+  );
+  // Without "materialized", json_each renders each row again for every column that reads it.
+  // "where true" separates the SELECT from a following ON CONFLICT clause.
+  const statement = `with source as materialized (select value from json_each(?))
+    insert into "${tableName}" (${names.join(', ')})
+    select ${values.join(', ')} from source where true ${conflictClause}`;
+  await connection.execute(statement, [JSON.stringify(rows)]);
+}
+
 async function writeRows(
   session: Session,
   table: SQLiteTable,
   rows: readonly object[],
   conflictClause: string,
 ): Promise<void> {
-  const columns = Object.entries(getTableColumns(table));
-  const keys = columns.map(([key]) => key);
-  const names = columns.map(([, column]) => `"${column.name}"`);
-  const values = columns.map(
-    ([, column], index) => `value ${column.dataType === 'json' ? '->' : '->>'} ${index}`,
-  );
-  // Without "materialized", json_each renders each row again for every column that reads it.
-  // "where true" separates the SELECT from a following ON CONFLICT clause.
-  const statement = `with source as materialized (select value from json_each(?))
-    insert into "${getTableName(table)}" (${names.join(', ')})
-    select ${values.join(', ')} from source where true ${conflictClause}`;
+  const columnsByKey = getTableColumns(table);
+  const keys = Object.keys(columnsByKey);
+  const target = {
+    tableName: getTableName(table),
+    columns: Object.values(columnsByKey),
+    conflictClause,
+  };
   for (const chunk of splitIntoChunks(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
-    const arrays = chunk.map(row => keys.map(key => row[key]));
-    await session.connection.execute(statement, [JSON.stringify(arrays)]);
+    await insertJsonRows(
+      session.connection,
+      target,
+      chunk.map(row => keys.map(key => row[key])),
+    );
   }
 }
 

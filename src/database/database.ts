@@ -5,6 +5,7 @@ import type {SqlResult, SqlValue, SqliteConnection, SqliteDriver} from '../platf
 import {IsoDate, getLocalDate} from '../utils/dates';
 import {migrateDatabase} from './migrate';
 import {runInTransaction} from './runInTransaction';
+import {trackChanges} from './trackChanges';
 
 /** Exclusive access to the connection. It is valid only inside its `read` or `write` callback. */
 export interface Session {
@@ -51,7 +52,12 @@ function createDatabase(connection: SqliteConnection, clock: Clock): Database {
   return {
     read: operation => enqueue(() => operation(createSession())),
     write: operation =>
-      enqueue(() => runInTransaction(connection, () => operation(createSession()))),
+      enqueue(() => {
+        const session = createSession();
+        return runInTransaction(connection, () =>
+          trackChanges(connection, session.now, () => operation(session)),
+        );
+      }),
     close: () => enqueue(() => connection.close()),
   };
 }

@@ -11,8 +11,11 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-/** Applies each migration that the database lacks, in a transaction of its own. */
-export async function migrateDatabase(connection: SqliteConnection): Promise<void> {
+/** Applies each migration up to `targetVersion` that the database lacks, in a transaction of its own. */
+export async function migrateDatabase(
+  connection: SqliteConnection,
+  targetVersion = SCHEMA_VERSION,
+): Promise<void> {
   const {results} = await connection.execute('PRAGMA user_version');
   const version = Number(results[0]?.user_version);
   if (version > SCHEMA_VERSION) {
@@ -20,7 +23,7 @@ export async function migrateDatabase(connection: SqliteConnection): Promise<voi
   }
   // With foreign keys on, a migration that rebuilds a table would delete the table's child rows.
   await connection.execute('PRAGMA foreign_keys = OFF');
-  for (const [index, statements] of migrations.slice(version).entries()) {
+  for (const [index, statements] of migrations.slice(version, targetVersion).entries()) {
     await runInTransaction(connection, async () => {
       for (const statement of statements) {
         await connection.execute(statement);

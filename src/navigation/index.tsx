@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ComponentType, ReactNode} from 'react';
 import {useIsSetUp} from '../context/BusinessContext';
 import {useColors, useIsDark} from '../theme';
+import {IncomingFileRouter} from './IncomingFileRouter';
 import {TabBar} from './TabBar';
 import type {Feature} from './feature';
 import {FEATURES, FIRST_RUN_SCREENS} from './features';
@@ -48,6 +49,7 @@ export function AppNavigator(): ReactNode {
           ? FEATURES.map(feature => renderScreens(feature.screens))
           : renderScreens(FIRST_RUN_SCREENS)}
       </Stack.Navigator>
+      <IncomingFileRouter />
       {isSetUp &&
         FEATURES.map(({BackgroundTask}, index) => BackgroundTask && <BackgroundTask key={index} />)}
     </NavigationContainer>

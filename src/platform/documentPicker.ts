@@ -12,7 +12,7 @@ export interface DocumentPicker {
   pickFile(): Promise<PickedFile | null>;
 }
 
-const PICKED_DIRECTORY = `${CACHE_DIRECTORY}/picked`;
+export const PICKED_DIRECTORY = `${CACHE_DIRECTORY}/picked`;
 
 /** Copies the file at `uri` into the cache. Its `name` comes from outside, so it is not in the path. */
 export async function copyToPickedFile(

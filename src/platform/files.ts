@@ -20,6 +20,8 @@ export interface FileStore {
   readBase64(path: string, range?: ByteRange): Promise<string>;
   write(path: string, content: string | Uint8Array): Promise<void>;
   append(path: string, content: string | Uint8Array): Promise<void>;
+  /** Replaces the bytes at `offset` of an existing file with `text`. */
+  overwrite(path: string, offset: number, text: string): Promise<void>;
   writeBase64(path: string, base64: string): Promise<void>;
   makeDirectory(path: string): Promise<void>;
   /** Renames a file or directory in one step. `destinationPath` must not exist. */

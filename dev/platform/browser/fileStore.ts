@@ -47,6 +47,13 @@ export async function createBrowserFileStore(storeName: string): Promise<FileSto
       Buffer.from(await getBlob(path, range).arrayBuffer()).toString('base64'),
     write,
     append: (path, content) => write(path, blobs.get(path) ?? '', content),
+    overwrite: (path, offset, text) =>
+      write(
+        path,
+        getBlob(path).slice(0, offset),
+        text,
+        getBlob(path).slice(offset + new Blob([text]).size),
+      ),
     writeBase64: (path, base64) => write(path, Buffer.from(base64, 'base64')),
     // A directory exists for as long as it holds a file.
     makeDirectory: async () => {},

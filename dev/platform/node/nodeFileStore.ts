@@ -52,6 +52,10 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     readBase64: async (path, range) => (await readBuffer(path, range)).toString('base64'),
     write: async (path, content) => fs.writeFile(await prepareDestination(path), content),
     append: async (path, content) => fs.appendFile(await prepareDestination(path), content),
+    async overwrite(path, offset, text) {
+      const file = await fs.open(resolvePath(path), 'r+');
+      await file.write(text, offset).finally(() => file.close());
+    },
     writeBase64: async (path, base64) =>
       fs.writeFile(await prepareDestination(path), base64, 'base64'),
     async makeDirectory(path) {

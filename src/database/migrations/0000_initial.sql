@@ -4,6 +4,13 @@ CREATE TABLE `assistant_messages` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `backup_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`last_backup_at` text,
+	`first_change_at` text,
+	`recorded_at` text
+);
+--> statement-breakpoint
 CREATE TABLE `accounts` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`name` text NOT NULL,

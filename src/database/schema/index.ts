@@ -1,4 +1,5 @@
 export * from './assistant';
+export * from './backupState';
 export * from './business';
 export * from './imports';
 export * from './invoices';

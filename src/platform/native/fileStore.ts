@@ -57,10 +57,13 @@ async function readBase64(path: string, range?: ByteRange): Promise<string> {
   return length > 0 ? fs.read(getAbsolutePath(path), length, range.offset, 'base64') : '';
 }
 
-/** Hermes has TextEncoder natively, whereas react-native-fs encodes UTF-8 in JavaScript. */
+/** Hermes has TextEncoder and btoa natively, whereas react-native-fs encodes in JavaScript. */
 function encodeBase64(content: string | Uint8Array): string {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('base64');
+  const isAscii = typeof content === 'string' && bytes.length === content.length;
+  return isAscii
+    ? btoa(content)
+    : Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('base64');
 }
 
 async function writeBase64(path: string, base64: string): Promise<void> {
@@ -79,6 +82,7 @@ export const nativeFileStore: FileStore = {
   write: (path, content) => writeBase64(path, encodeBase64(content)),
   append: async (path, content) =>
     fs.appendFile(await prepareDestination(path), encodeBase64(content), 'base64'),
+  overwrite: (path, offset, text) => fs.write(getAbsolutePath(path), text, offset, 'utf8'),
   writeBase64,
   makeDirectory: path => makeDirectory(getAbsolutePath(path)),
   move: async (source, destination) =>

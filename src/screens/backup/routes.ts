@@ -3,9 +3,14 @@ import type {PickedFile} from '../../platform/documentPicker';
 
 export type BackupRoutes = {
   ExportAndBackup: undefined;
+  DeleteAllData: undefined;
   Restore: {file?: PickedFile};
 };
 
 export const backupFeature: Feature<BackupRoutes> = {
-  screens: {},
+  screens: {
+    ExportAndBackup: () => require('./ExportAndBackupScreen').ExportAndBackupScreen,
+    Restore: () => require('./RestoreScreen').RestoreScreen,
+    DeleteAllData: () => require('./DeleteAllDataScreen').DeleteAllDataScreen,
+  },
 };

@@ -1,0 +1,39 @@
+import {StackActions} from '@react-navigation/native';
+import {useEffect, useEffectEvent} from 'react';
+import {showErrorToast} from '../components/toast';
+import {useIsSetUp} from '../context/BusinessContext';
+import {usePlatform} from '../context/PlatformContext';
+import type {PickedFile} from '../platform/documentPicker';
+import {classifyFile} from '../services/backup/classifyFile';
+import {navigationRef} from './navigationRef';
+
+function showReceiveError(): void {
+  showErrorToast('Couldn’t read that file. Save it to your phone, then choose it from here.');
+}
+
+/** Opens the flow for each file that another app hands to this one. */
+export function IncomingFileRouter(): null {
+  const {incomingFiles, files} = usePlatform();
+  const isSetUp = useIsSetUp();
+
+  const openFile = useEffectEvent(async (file: PickedFile) => {
+    const kind = await classifyFile(files, file);
+    if (kind === 'backup') {
+      navigationRef.dispatch(StackActions.push('Restore', {file}));
+    } else if (!isSetUp) {
+      showErrorToast('Set up your business first, then open that file again.');
+    } else if (kind === 'image') {
+      navigationRef.dispatch(
+        StackActions.push('ReceiptCapture', {imageUri: files.getUri(file.path)}),
+      );
+    } else {
+      navigationRef.dispatch(StackActions.push('ImportStatement', {file}));
+    }
+  });
+
+  useEffect(
+    () => incomingFiles.subscribe(file => openFile(file).catch(showReceiveError), showReceiveError),
+    [incomingFiles],
+  );
+  return null;
+}
