@@ -19,6 +19,7 @@ import {acceptAllSuggestions} from '../../services/inbox/payeeGroups';
 import {sumBy} from '../../utils/collections';
 import {PALETTE} from '../../utils/palette';
 import {formatCount} from '../../utils/text';
+import {ModelProgress} from '../ai/ModelProgress';
 import {useBulkRunner} from '../transactions/useBulkActions';
 import {useChangeAction} from '../transactions/useChangeAction';
 import {EmptyInbox} from './EmptyInbox';
@@ -119,6 +120,7 @@ export function InboxScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <SummaryCard summary={summary} />
+            <ModelProgress />
           </View>
         }
         ListEmptyComponent={

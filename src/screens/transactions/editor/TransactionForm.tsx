@@ -23,6 +23,7 @@ import {getRuleText} from '../../../services/transactions/suggestForDraft';
 import {isAutoApplied} from '../../../services/transactions/transactionRecord';
 import type {Suggestion, TransactionRecord} from '../../../types';
 import type {IsoDate} from '../../../utils/dates';
+import {ReceiptField} from '../../receipts/ReceiptField';
 import {ExplanationCard} from '../ExplanationCard';
 import {useBulkActions} from '../useBulkActions';
 import {AmountHeader} from './AmountHeader';
@@ -172,6 +173,11 @@ export function TransactionForm({
         />
       )}
       <RowCard>
+        <ReceiptField
+          receiptId={values.receiptId}
+          isReadOnly={isLocked}
+          onChange={receiptId => setField(form, 'receiptId', receiptId)}
+        />
         {isLocked ? (
           <ValueRow label="Note" value={values.note} placeholder="None" />
         ) : (
