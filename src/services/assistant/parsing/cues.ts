@@ -1,0 +1,149 @@
+// The phrases that carry meaning, in the notation of `indexPhrases`. The longest phrase wins, and a
+// phrase that several lists contain gives all their cues.
+import {indexPhrases} from './words';
+
+const TAX = '(vat|tax|gst|hst|sales tax)';
+const PERIOD_UNIT = '(a|per|each|every|an average|a typical|a normal)';
+
+/** Cues that say what is measured, or that any kind of question can have. */
+const MEASURE_PHRASES = {
+  spending: `spending(|s), expense(|s), expensed, cost(|s|ing), outgoing(|s), expenditure(|s), overhead(|s), outlay(|s),
+    outflow(|s), (money|cash) out, (go|goes|went|gone|going|come|comes|came|coming) out, (pay|paid|paying) out, set (me|us) back,
+    (shell|shelled|shelling|fork|forked|forking|lay|laid|splash|splashed|dish|dished) out, (cough|coughed) up, blow(|n|ing), blew,
+    (burn|burned|burnt|burning) (|through), splurge(|d), expensive, priciest, costliest, dearest, cheapest, cheaper, dearer, pricier, damage,
+    money (go|goes|going|went|gone), (went|go|goes|gone) (on|towards), (left|leave|leaving) (the|my|our) (business|account|bank), (charge|charged|charging|bill|billed|invoice|invoiced) (me|us),
+    (i|we) (was|were|been|have been|get|got) (charged|billed|invoiced), (was|were|am|are) (i|we) (|being) (charged|billed|invoiced), main (expenses|outgoings),
+    debit(|s|ed), (eat|eats|eating|ate) (|up), burn rate, (rack|racked|run|ran) up, (get|got|gone|went|go) through, repay, repaid, repayment(|s)`,
+  income: `income(|s), revenue(|s), turnover, takings, earn(|s|ed|t|ing|ings|er|ers), incoming(|s), inflow(|s), receipts, busiest, quietest, slowest,
+    (come|comes|came|coming|bring|brings|brought|bringing|take|took|taken|taking|pull|pulled|rake|raked|get|got) in,
+    (bring|brings|brought|bringing), receive(|d|s), receiving, (turn|turned) over, (pay|pays|paid|paying|sent|given|gave) (|to) (me|us),
+    (i|we) (get|got|been|was|were|have been) paid, (was|were) (i|we) paid, paid (into|in to), deposit(|s|ed), banked, grossed, generate(|d|s),
+    (spend|spends|spent) with (me|us), top line, sell, sold, selling, sale(|s), (i|we) (take|took|taken|have taken), borrow(|ed), (get|got|had) from, landed`,
+  sales: 'sale(|s), sell, sold, selling',
+  profit: `profit(|s|able|ability), net (income|earnings|result), bottom line, loss(|es), lose, lost, losing, surplus, deficit, in the (black|red),
+    (break|broke|breaking|broken) even, left over, leftover, clear(|ed), keep, kept, netted, (i|we) net, (come|came) out ahead, (|profit|net) margin(|s),
+    (|left|left over|left with) after (|all) (|my|the|our) (expenses|costs|spending|outgoings|bills|everything), pocket(|ed)`,
+  /** Money that moves from whoever is the subject of the verb. */
+  pay: `pay(|s|ing), paid, payment(|s), spend(|s), spent, buy(|s|ing), bought, purchase(|s|d), purchasing, gave, given, (i|we) give,
+    (hand|handed) over, (went|gone|go|goes) to, drop(|ped) (on|at), order(|ed|s)`,
+  /** Money that moves to whoever is the subject of the verb. */
+  charge: 'charge(|s|d), charging, bill(|s|ed), billing(|s)',
+  invoice: 'invoice(|s|d), invoicing',
+  /** Means income only when nothing else says what is measured: "the most money in May". */
+  moneyIn: '(money|cash) in',
+  /** Asks for the amount that moved, which includes tax. */
+  bankAmount: 'pay(|s), paid, payment(|s), (pay|pays|paid) (|to) (me|us), receive(|d)',
+  collect: 'collect(|s|ed|ing)',
+  make: 'make(|s), made, making',
+  entry: `transaction(|s), payment(|s), purchase(|s), expense(|s), deposit(|s), sale, charge(|s), bill(|s), invoice(|s), entry, entries, item(|s),
+    thing(|s), order(|s), outgoing, outlay, debit(|s), single, individual, one off, in one go, times, visit(|s), trip(|s), job(|s)`,
+  gross: `(including|incl|inc|with|inclusive of|plus|gross of) ${TAX}, ${TAX} (included|inclusive)`,
+  net: `(excluding|excl|exc|ex|without|before|net of|exclusive of|not including|not counting|pre) ${TAX}, pretax, before (income|corporation) tax`,
+  accrual: 'accrual(|s) (|basis|accounting), accrued',
+  cashBasis: 'cash (basis|accounting)',
+  exclude: `exclud(e|es|ing), except (|for), (apart|aside) from, other than, without, besides, not (including|counting), (leave|leaving) out,
+    ignor(e|ing), but not, excl`,
+  and: 'and, plus, or, as well as, along with, together with',
+  minus:
+    'minus, less (|the|my|our) (expenses|costs|spending), take away, cover(|ed|s), exceed(|ed|s)',
+  continuation:
+    '(what|how) about, same (|thing|again) for, just, only, instead, that, those, it, them, they, then, same',
+  vat: 'vat, (vat|gst) (bill|return), gst, hst, sales tax, value added tax, (input|output) (vat|tax)',
+  input: 'input (vat|tax), reclaim(|ed|able), (claim|claimed|get) back, recover(|able)',
+  output: 'output (vat|tax)',
+  subscription: 'subscription(|s), subs',
+};
+
+/** Cues that change the kind of answer. An intent applies only when it accounts for all of them. */
+const SHAPE_PHRASES = {
+  most: `most, top, biggest, largest, highest, main(|ly), best, greatest, leading, major, priciest, costliest, dearest, busiest, peak, strongest,
+    heaviest, maximum, max, bulk, mostly, rank(|ed|ing), number one, most valuable, main (expenses|outgoings), large, big, (eat|eats|eating|ate) (|up)`,
+  least: 'least, smallest, lowest, worst, cheapest, quietest, slowest, weakest, minimum',
+  oldest: 'oldest, longest',
+  categoryGroup: `categor(y|ies), area(|s), (type|types|kind|kinds|sort) of, head(|ing|ings), source(|s), stream(|s), main (expenses|outgoings),
+    (by|per|each|every) (category|type)`,
+  payeeGroup: `supplier(|s), merchant(|s), vendor(|s), payee(|s), shop(|s), store(|s), retailer(|s), (which|what) company, companies, places, businesses,
+    (by|per|each|every) (supplier|merchant|vendor|payee)`,
+  customerGroup:
+    'customer(|s), client(|s), payer(|s), buyer(|s), (by|per|each|every) (customer|client)',
+  who: 'who, whom, whose',
+  where: 'where',
+  byMonth: `(by|which|what) month(|s), month (by|to) month, month, months, over time, trend(|s|ing), chart, graph, plot, (for|in) each month`,
+  average: `average(|s|d), averaging, avg, mean, typical(|ly), usual(|ly), normal(|ly), tend to, (an average|a typical|a normal) (day|week|month|quarter|year), burn rate`,
+  perDay: `${PERIOD_UNIT} day, daily`,
+  perWeek: `${PERIOD_UNIT} week, weekly`,
+  perMonth: `${PERIOD_UNIT} month, monthly`,
+  perQuarter: `${PERIOD_UNIT} quarter, quarterly`,
+  perYear: `${PERIOD_UNIT} year, yearly, annual(|ly), per annum`,
+  count: 'how many, how often, number of, count',
+  latest: 'last, last time, latest, most recent(|ly), newest, recent',
+  when: 'when',
+  compare: `compar(e|es|ed|ing|ison), vs, v, versus, against, than, difference, differ(|s|ent), (stack|stacks|stacked) up, side by side, relative to,
+    (up|down) (on|from), (than|vs|versus|to|with|against) last,    (month|year) (on|over) (month|year), yoy`,
+  yearOnYear: 'year (on|over) year, yoy',
+  movement: `more, less, higher, lower, bigger, smaller, better, worse, cheaper, dearer, pricier, (go|goes|gone|going|went) (up|down), up or down,
+    (up|down) (on|from), increas(e|es|ed|ing), decreas(e|es|ed|ing), ris(e|es|en|ing), rose, fall(|s|en|ing), fell, drop(|s|ped|ping), jump(|s|ed),
+    dip(|s|ped), spik(e|es|ed), surge(|d), grow(|s|n|ing|th), grew, shr(ink|ank|unk), declin(e|ed|ing), chang(e|es|ed|ing), improv(ed|ement), climb(|ed|ing),
+    (shot|shoot|crept|creep|creeping) up, hike(|s|d), so (high|low|much|expensive|bad|good|big), slump(|ed)`,
+  /** Often part of a verb, as in "break it down". */
+  upOrDown: 'up, down',
+  why: `why, how come, caus(e|es|ed|ing), dr(ove|ive|ives|iving|iven|iver|ivers), reason(|s), what happened, what (|has) changed, (is|was|lies) behind the,
+    (accounts|accounted) for, explains, responsible for, pushed, what made`,
+  recurring: `recurring, recur(|s), reoccurring, regular(|ly|s), repeat(|s|ed|ing), subscription(|s), subs, subscribed, direct debit(|s), standing order(|s), ongoing`,
+  price: 'price(|s), pricing',
+  unusual: `unusual(|ly), odd(|ities), strange, weird, suspicious, unexpected(|ly), abnormal(|ly), anomal(y|ies|ous), outlier(|s), surpris(e|es|ing), irregular(|ities),
+    out of (the ordinary|line|place|character), (stand|stands|stood|stick|sticks|jump|jumps) out, (look|looks|seem|seems) (off|wrong|funny), fishy, dodgy, atypical, red flags, spikes, than (usual|normal)`,
+  summary: `summar(y|ise|ize|ised), overview, recap, rundown, run down, snapshot, roundup, round up, review, highlights, sum up, (big|overall) picture, at a glance, lowdown,
+    how (am i|are we|is business|is the business|is my business|are things) (doing|going|looking|getting on), how did (i|we|business|the business|things) (do|go|get on),
+    perform(|ed|ing|ance), pl, pnl, p and l, profit and loss, key (figures|numbers), in and out, ins and outs,
+    money in (and|vs|versus) (|money) out`,
+  breakdown: `breakdown, (break|broken|breaking) (|it|that|this|them) down, break, itemi(se|ze|sed|zed), split, explain, (make|makes|made|making) up, makeup, consist(|s|ed), composed, composition,
+    comprise(|s|d), (included|includes), (go|goes|went) into, calculated, worked out, arrive(|d) at, detail(|s|ed), (come|comes|came|coming) from, made of, (walk|talk|take) me through,
+    (by|per|each|every) (category|type|supplier|merchant|vendor|payee|customer|client)`,
+  balance: `balance(|s), in (the|my|our) (bank|account|accounts|bank account|bank accounts), (cash|money|funds) (do|have|did) (i|we) (have|got), cash, funds,
+    on hand, available, overdrawn, overdraft, sitting, how much (|money) (do i have|do we have|have i got|have we got), (is|was) left in`,
+  owed: `owe(|s|d), owing, outstanding, unpaid, receivable(|s), accounts receivable, debtor(|s), aged, ageing, aging, unsettled, uncollected, open invoice(|s),
+    (not|never) (|yet|been|yet been) (paid|settled) (|me|us), (yet|still|left|needs|need|has|have) to (pay|be paid|come in|collect|settle) (|me|us),
+    (waiting|wait) (|on|for) (|to be paid|payment), awaiting (|payment), chas(e|ing), (tied|locked) up, due (|in), still open`,
+  due: 'due (|in)',
+  payable:
+    '(i|we) (|still|currently) owe, payable, creditor(|s), liability, (i|we) (|need|have) to pay, (owed|due) to (hmrc|the taxman), (i|we) owe (|to) (hmrc|the taxman), (unpaid|outstanding|overdue) bills, (vat|gst|tax) bill',
+  late: `late, overdue, past due, past (the|their|its) due date(|s), behind, (|in) arrears, delinquent, slow payer(|s), missed (the|their) due date, not paid on time`,
+  tax: `${TAX}, taxes, (vat|gst|tax) bill, (vat|gst) return, value added tax, (input|output) (vat|tax)`,
+  share:
+    'percent(|age), per cent, %, share, proportion, fraction, portion, (|profit|net) margin(|s)',
+};
+
+/** Cues that end the parse with a fixed reply. */
+const REFUSAL_PHRASES = {
+  advice: `should, ought, advi(ce|se|sable), recommend(|ed|ation|ations), suggest(|ion|ions), deduct(|ible|ion|ions), allowable, claimable, write (|it) off,
+    (can|could|may) (i|we) (claim|expense|put|afford|save|cut|reduce|avoid|take|charge|pay|spend|sue), afford, legal(|ly) to, legally, illegal, worth it, good idea, wise to,
+    how (can|do|could) (i|we) (reduce|lower|cut|save|avoid|improve|increase|grow|file|make|get|pay), (need|have) to (register|file|declare|charge), register(|ed),
+    set aside, put aside, taxable, tips, best way, too (much|high|low), enough, threshold, loophole(|s), better (to|off)`,
+  forecast: `forecast(|s|ed), predict(|ion|ed), project(ed|ion|ions), will, next (week|month|quarter|year), tomorrow, future, expect(|ed), budget(|s|ed), going to (make|spend|earn|be), on track`,
+  edit: `delete, remove, edit, undo, void, cancel, rename, merge, recategori(se|ze), categori(se|ze), create, add (a|an|new), record (a|an), log (a|an), mark,
+    change (the|my|all|this|that), update (the|my), move, set up, send (a|an|the), email, remind (them|him|her), export, import, erase, wipe, raise (a|an)`,
+  help: `help, what can (you do|i ask|you answer), who are you, how do you work, how does this work, examples`,
+  unsupported: `(after|post) (|income|corporation) tax, gross (profit|margin), cash flow, cashflow, balance sheet, net worth, refund(|s|ed), on bills, on charges,
+    (in|by|with|using) cash, median, (second|third) (biggest|largest|highest|most|best), runway`,
+};
+
+export type ShapeCue = keyof typeof SHAPE_PHRASES;
+export type RefusalCue = keyof typeof REFUSAL_PHRASES;
+export type Cue = keyof typeof MEASURE_PHRASES | ShapeCue | RefusalCue | 'neutral';
+
+export const SHAPE_CUES = Object.keys(SHAPE_PHRASES) as ShapeCue[];
+
+/** Phrases without meaning that contain a word with one. */
+const NEUTRAL_PHRASES = `(add|adds|added|adding|tot|total|pull|bring|look|tally|end|ended) up, (add|added) together, add (it|them|it all|everything) up, (work|figure|find) out, help me, as a whole,
+  (right|just) now, at the moment, at present, as (of|at) now, as (it|things) (stands|stand), so far, to date, up to now, until now, all (in|told|in all), in all,
+  (come|comes|came|amount|amounts|amounted) to, quick (one|question), good (morning|afternoon|evening), thank you, let me know, just (wondering|curious|checking|want|need),
+  (my|the|our) books, the course of, (run|running) the business, running total, for (me|us), business account(|s), bank account(|s), more or less how much, (the|my|our) company,
+  (tell|show) me more, a bit, no worries, by the way, out of (interest|curiosity), at all, time (period|frame)`;
+
+export const CUES_BY_PHRASE = indexPhrases<Cue>({
+  ...MEASURE_PHRASES,
+  ...SHAPE_PHRASES,
+  ...REFUSAL_PHRASES,
+  neutral: NEUTRAL_PHRASES,
+});

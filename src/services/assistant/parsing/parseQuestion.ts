@@ -1,0 +1,160 @@
+// Everything that can be read from a question without the model.
+import type {Session} from '../../../database/database';
+import {ReferenceData, getCategoryByKey} from '../../settings/referenceData';
+import type {Measure, Subject} from '../query';
+import {createSubject} from './createSubjects';
+import type {Cue, RefusalCue} from './cues';
+import {DeclinedError} from './declinedError';
+import type {Evidence} from './intentRules';
+import {resolveMeasure} from './resolveMeasure';
+import {ResolvedNames, Topic, resolveNames} from './resolveNames';
+import type {ScanContext} from './scanQuestion';
+import {Token, collectCues, hasCue} from './tokens';
+
+export interface ParsedQuestion extends Evidence, Omit<ResolvedNames, 'topics'> {
+  tokens: Token[];
+  subjects: Subject[];
+  excludedSubjects: Subject[];
+  limit: number | null;
+}
+
+const MAX_LIMIT = 20;
+
+function assertUnderstood(tokens: Token[]): void {
+  const cues = collectCues(tokens);
+  const reason = (['advice', 'edit', 'forecast'] satisfies RefusalCue[]).find(cue => cues.has(cue));
+  if (reason) {
+    throw new DeclinedError({reason});
+  }
+  // What is owed in income tax, unlike VAT, is not in the books.
+  if (cues.has('tax') && !cues.has('vat') && (cues.has('payable') || cues.has('owed'))) {
+    throw new DeclinedError({reason: 'advice'});
+  }
+  const unsupportedToken = tokens.find(token => hasCue(token, 'unsupported'));
+  if (unsupportedToken) {
+    throw new DeclinedError({reason: 'unsupportedWords', text: unsupportedToken.text});
+  }
+  const start = tokens.findIndex(token => token.kind === 'unknown');
+  if (start >= 0) {
+    const end = tokens.findIndex((token, index) => index > start && token.kind !== 'unknown');
+    const texts = tokens.slice(start, end < 0 ? undefined : end).map(token => token.text);
+    throw new DeclinedError({reason: 'unknownWords', text: texts.join(' ')});
+  }
+  if (cues.has('help') && tokens.every(({kind}) => kind === 'cues' || kind === 'neutral')) {
+    throw new DeclinedError({reason: 'help'});
+  }
+}
+
+/** Returns the 5 of "top 5". Any other number is a condition that no query has. */
+function findLimit(tokens: Token[]): number | null {
+  const orderCues: Cue[] = ['most', 'least', 'latest', 'oldest'];
+  let limit: number | null = null;
+  tokens.forEach((token, index) => {
+    if (token.kind === 'number') {
+      const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+      const isLimit =
+        hasCue(previous, ...orderCues) ||
+        hasCue(next, ...orderCues, 'categoryGroup', 'payeeGroup', 'customerGroup');
+      if (!isLimit || limit !== null || token.value < 1 || token.value > MAX_LIMIT) {
+        const text = `${previous?.text ?? ''} ${token.text}`.trim();
+        throw new DeclinedError({reason: 'unsupportedWords', text});
+      }
+      limit = token.value;
+    }
+  });
+  return limit;
+}
+
+/** Adds the category that some questions mean without naming it, and drops the cues that said so. */
+function applyImpliedCategory(
+  reference: ReferenceData,
+  cues: Set<Cue>,
+  topics: Topic[],
+  periodCount: number,
+): Topic[] {
+  const [topic] = topics;
+  const taxPayments = getCategoryByKey(reference, 'taxPayments');
+  const isTaxOffice = topic?.party?.uses.some(
+    use => reference.categories.get(use.categoryId ?? 0)?.type === 'transfer',
+  );
+  if (topic && cues.has('tax') && isTaxOffice && !cues.has('payable') && !cues.has('owed')) {
+    cues.delete('tax');
+    return [cues.has('vat') ? {...topic, category: taxPayments} : topic];
+  }
+  const isAmountAsked = periodCount > 0 && (cues.has('pay') || cues.has('spending'));
+  if (!topic && cues.has('subscription') && isAmountAsked && !cues.has('price')) {
+    cues.delete('recurring');
+    return [{category: getCategoryByKey(reference, 'software'), isExcluded: false}];
+  }
+  return topics;
+}
+
+function assertSupportedScope(
+  measure: Measure | null,
+  cues: Set<Cue>,
+  topics: Topic[],
+  excludedTopics: Topic[],
+): void {
+  const isUnsupportedExclusion =
+    cues.has('exclude') &&
+    (excludedTopics.length === 0 || topics.length > 0 || excludedTopics.some(({party}) => party));
+  const hasMixedTopics =
+    new Set(topics.map(({category, party}) => `${!category} ${!party}`)).size > 1;
+  const isPaidInvoices = cues.has('invoice') && (cues.has('pay') || measure === 'income');
+  if (
+    isUnsupportedExclusion ||
+    (hasMixedTopics && !cues.has('compare')) ||
+    (isPaidInvoices && measure !== 'spending' && !cues.has('owed') && !cues.has('late')) ||
+    (measure === 'profit' && topics.length > 0) ||
+    (cues.has('minus') && measure !== 'profit' && measure !== 'taxNet')
+  ) {
+    throw new DeclinedError({reason: 'unclear'});
+  }
+}
+
+export async function parseQuestion(
+  session: Session,
+  tokens: Token[],
+  context: ScanContext,
+): Promise<ParsedQuestion> {
+  const {reference} = context;
+  assertUnderstood(tokens);
+  const limit = findLimit(tokens);
+  const cues = collectCues(tokens);
+  const periodCount = tokens
+    .map(token => (token.kind === 'period' ? 1 + Number(token.mention.kind === 'pair') : 0))
+    .reduce((sum, count) => sum + count, 0);
+  const {topics: allTopics, accountIds, readings} = await resolveNames(session, tokens, context);
+  const excludedTopics = allTopics.filter(topic => topic.isExcluded);
+  const namedTopics = allTopics.filter(topic => !topic.isExcluded);
+  const topics = applyImpliedCategory(reference, cues, namedTopics, periodCount);
+  const measure = resolveMeasure(tokens, cues, topics);
+  assertSupportedScope(measure, cues, topics, excludedTopics);
+  // The ledger does not record which account an invoice's payment went to.
+  const isByAccount = accountIds.length > 0 && reference.accounts.size > 1;
+  if (isByAccount && measure !== null && measure !== 'spending') {
+    throw new DeclinedError({reason: 'unclear'});
+  }
+  const isSales = measure === 'income' && cues.has('sales') && !cues.has('categoryGroup');
+  if (isSales && allTopics.length === 0) {
+    topics.push({category: getCategoryByKey(reference, 'sales'), isExcluded: false});
+  }
+  const createSubjects = (members: Topic[]): Promise<Subject[]> =>
+    Promise.all(
+      members.map(topic => createSubject(session, reference, topic, measure ?? 'spending')),
+    );
+  return {
+    tokens,
+    cues,
+    measure,
+    topics,
+    subjects: await createSubjects(topics),
+    excludedSubjects: await createSubjects(excludedTopics),
+    accountIds: isByAccount ? accountIds : [],
+    hasAccount: accountIds.length > 0,
+    readings,
+    periodCount,
+    limit,
+    hasLimit: limit !== null,
+  };
+}

@@ -1,0 +1,320 @@
+// The single terms of a period, such as "last month" or "3 March". parsePeriod.ts combines them.
+import {
+  DateRange,
+  FiscalYearStart,
+  IsoDate,
+  addDays,
+  addMonths,
+  createIsoDate,
+  getFiscalQuarterRange,
+  getFiscalYearRange,
+  getMonthRange,
+  getPreviousRange,
+} from '../../../utils/dates';
+import {COUNT_PATTERN, parseCount} from './words';
+
+export interface Calendar extends FiscalYearStart {
+  today: IsoDate;
+  country: string;
+  /** A term without a year is the latest one that starts on or before this date. */
+  latestStart: IsoDate;
+}
+
+export interface PeriodTerm {
+  range: DateRange;
+  alternatives?: DateRange[];
+  isYearInferred?: boolean;
+}
+
+type Groups = (string | undefined)[];
+type TermRule = [
+  pattern: string,
+  resolve: (groups: Groups, calendar: Calendar) => PeriodTerm | null,
+];
+
+export const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+const MONTH = `(${MONTH_NAMES.map(name => `${name}|${name.slice(0, 3)}`).join('|')}|sept)`;
+export const DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
+/** Round amounts such as 2000 are not years. */
+const YEAR = '20[1-9]\\d';
+const FISCAL = '(?:financial|fiscal|tax|accounting|business|trading)';
+const OF_YEAR = `(?: (?:of |in )?(${YEAR}|(?:this|last|the) (?:${FISCAL} |calendar )?year))?`;
+const UNIT = `(day|week|fortnight|month|(?:${FISCAL} |vat |calendar )?(?:quarter|qtr|year|yr)|calendar month|fy)`;
+const ORDINALS = ['first|1st', 'second|2nd', 'third|3rd', 'fourth|4th'];
+const CALENDAR_YEAR_START: FiscalYearStart = {fiscalStartMonth: 1, fiscalStartDay: 1};
+const UNIT_DAYS: Record<string, number> = {day: 1, week: 7, fortnight: 14};
+
+function createMonthsRange(from: IsoDate, monthCount: number): DateRange {
+  return {from, to: addDays(addMonths(from, monthCount), -1)};
+}
+
+function createDayTerm(date: IsoDate | null): PeriodTerm | null {
+  return date === null ? null : {range: {from: date, to: date}};
+}
+
+function getUnitMonths(unit: string): number {
+  if (/quarter|qtr/.test(unit)) {
+    return 3;
+  }
+  return unit.endsWith('month') ? 1 : 12;
+}
+
+/** Returns the day, week, month, quarter or year that lies `offset` units before today's. */
+export function getUnitTerm(unit: string, offset: number, calendar: Calendar): PeriodTerm | null {
+  const {today} = calendar;
+  if (unit === 'day') {
+    return createDayTerm(addDays(today, -offset));
+  }
+  if (unit === 'week') {
+    const monday = addDays(today, -((new Date(today).getUTCDay() + 6) % 7) - 7 * offset);
+    return {range: {from: monday, to: addDays(monday, 6)}};
+  }
+  if (unit === 'fortnight') {
+    return getRollingTerm(unit, 1, calendar);
+  }
+  const monthCount = getUnitMonths(unit);
+  const date = addMonths(today, -offset * monthCount);
+  if (monthCount === 1) {
+    return {range: getMonthRange(date)};
+  }
+  const getRange = monthCount === 3 ? getFiscalQuarterRange : getFiscalYearRange;
+  const calendarRange = getRange(date, CALENDAR_YEAR_START);
+  if (unit.startsWith('calendar')) {
+    return {range: calendarRange};
+  }
+  const isExplicitlyFiscal = unit === 'fy' || unit.includes(' ');
+  return {
+    range: getRange(date, calendar),
+    alternatives: isExplicitlyFiscal ? [] : [calendarRange],
+  };
+}
+
+/** Returns the last `count` units, which are complete ones, as one range. */
+function getCompleteRange(unit: string, count: number, calendar: Calendar): DateRange | undefined {
+  const [first, last] = [getUnitTerm(unit, count, calendar), getUnitTerm(unit, 1, calendar)];
+  return first && last ? {from: first.range.from, to: last.range.to} : undefined;
+}
+
+/** Returns the `count` units that end with the current one. */
+function getRollingTerm(unit: string, count: number, calendar: Calendar): PeriodTerm {
+  const {today} = calendar;
+  const unitDays = UNIT_DAYS[unit];
+  if (unitDays) {
+    return {range: {from: addDays(today, 1 - count * unitDays), to: today}};
+  }
+  const monthCount = count * getUnitMonths(unit);
+  const rollingRange = {from: addDays(addMonths(today, -monthCount), 1), to: today};
+  const completeRange = getCompleteRange(unit, count, calendar) ?? rollingRange;
+  // The reports' "Last 6 months" is this month and the five before it.
+  const from = addMonths(getMonthRange(today).from, 1 - monthCount);
+  return monthCount === 1
+    ? {range: rollingRange, alternatives: [completeRange]}
+    : {range: createMonthsRange(from, monthCount), alternatives: [rollingRange, completeRange]};
+}
+
+/** Resolves a term in the year that `yearText` names, or else in the latest possible year. */
+function resolveInYear(
+  yearText: string | undefined,
+  calendar: Calendar,
+  createTerm: (year: number) => PeriodTerm | null,
+): PeriodTerm | null {
+  const thisYear = Number(calendar.today.slice(0, 4));
+  if (yearText !== undefined && !yearText.startsWith('th')) {
+    return createTerm(yearText.startsWith('last') ? thisYear - 1 : Number(yearText));
+  }
+  const latestYear = Number(calendar.latestStart.slice(0, 4));
+  const term = [latestYear, latestYear - 1]
+    .map(createTerm)
+    .find(candidate => candidate !== null && candidate.range.from <= calendar.latestStart);
+  return term ? {...term, isYearInferred: yearText === undefined} : null;
+}
+
+function getMonthNumber(name = ''): number {
+  return MONTH_NAMES.findIndex(month => month.startsWith(name)) + 1;
+}
+
+function resolveMonth([name, yearText]: Groups, calendar: Calendar): PeriodTerm | null {
+  return resolveInYear(yearText, calendar, year => {
+    const from = createIsoDate(year, getMonthNumber(name), 1);
+    return from === null ? null : {range: getMonthRange(from)};
+  });
+}
+
+function resolveDay([day, monthName, yearText]: Groups, calendar: Calendar): PeriodTerm | null {
+  return resolveInYear(yearText, calendar, year =>
+    createDayTerm(createIsoDate(year, getMonthNumber(monthName), Number(day))),
+  );
+}
+
+/** Resolves the quarter or half with the zero-based `index`, in a calendar or a fiscal year. */
+function resolveYearPart(
+  index: number,
+  monthCount: number,
+  yearText: string | undefined,
+  calendar: Calendar,
+): PeriodTerm | null {
+  const getPart = (from: IsoDate): DateRange =>
+    createMonthsRange(addMonths(from, index * monthCount), monthCount);
+  const isLastYear = yearText?.startsWith('last');
+  const fiscalYear = getFiscalYearRange(addMonths(calendar.today, isLastYear ? -12 : 0), calendar);
+  if (new RegExp(FISCAL).test(yearText ?? '')) {
+    return {range: getPart(fiscalYear.from)};
+  }
+  const term = resolveInYear(yearText, calendar, year => ({range: getPart(`${year}-01-01`)}));
+  const isCalendarYear = /\d|calendar/.test(yearText ?? '');
+  return term && {...term, alternatives: isCalendarYear ? [] : [getPart(fiscalYear.from)]};
+}
+
+function getFiscalYearFrom(year: number, calendar: Calendar): DateRange {
+  return getFiscalYearRange(`${year}-12-31`, calendar);
+}
+
+function parseYear(digits = ''): number {
+  return Number(digits) + (digits.length === 2 ? 2000 : 0);
+}
+
+function resolveNumericDate([first, second, year]: Groups, {country}: Calendar): PeriodTerm | null {
+  const [day, month] = country === 'US' ? [second, first] : [first, second];
+  return createDayTerm(createIsoDate(parseYear(year), Number(month), Number(day)));
+}
+
+function resolveToDate([unit = '']: Groups, calendar: Calendar): PeriodTerm | null {
+  const fullUnit = {y: 'year', q: 'quarter', m: 'month'}[unit] ?? unit;
+  const term = getUnitTerm(fullUnit, 0, calendar);
+  const to = calendar.today;
+  const alternatives = term?.alternatives?.map(({from}) => ({from, to}));
+  return term && {range: {from: term.range.from, to}, alternatives};
+}
+
+const TERM_RULES: TermRule[] = [
+  ['today', (_, calendar) => getUnitTerm('day', 0, calendar)],
+  ['yesterday', (_, calendar) => getUnitTerm('day', 1, calendar)],
+  [
+    `(?:this|(?:the |my |our )?current|this current) ${UNIT}s?`,
+    ([unit = ''], calendar) => getUnitTerm(unit, 0, calendar),
+  ],
+  [
+    `(?:the|my|our) (${FISCAL} year|calendar year|year|quarter|month)(?! (?:with|where|when|that|i|we|before))`,
+    ([unit = ''], calendar) => getUnitTerm(unit, 0, calendar),
+  ],
+  [
+    `(?:last|(?:the |my |our )?last (?:full|complete)|(?:my|our) last) ${UNIT}s?`,
+    ([unit = ''], calendar) => getUnitTerm(unit, 1, calendar),
+  ],
+  [`the ${UNIT} just (?:gone|ended)`, ([unit = ''], calendar) => getUnitTerm(unit, 1, calendar)],
+  [
+    `(?:the last|(?:the |this )?past) ${UNIT}`,
+    ([unit = ''], calendar) =>
+      /^(day|week|month|year)$/.test(unit)
+        ? getRollingTerm(unit, 1, calendar)
+        : getUnitTerm(unit, 1, calendar),
+  ],
+  [`(?:the )?${UNIT} before last`, ([unit = ''], calendar) => getUnitTerm(unit, 2, calendar)],
+  [
+    `(${COUNT_PATTERN}|a) ${UNIT}s? (?:ago|back)`,
+    ([count = '', unit = ''], calendar) => getUnitTerm(unit, parseCount(count) ?? 1, calendar),
+  ],
+  [
+    `(?:the |these )?(?:last|past|previous|trailing) (${COUNT_PATTERN}|couple of) (full |complete |whole )?${UNIT}s?`,
+    ([countText = '', complete, unit = ''], calendar) => {
+      const count = parseCount(countText) ?? 2;
+      const range = getCompleteRange(unit, count, calendar);
+      const isComplete = complete !== undefined || /quarter| /.test(unit);
+      return isComplete && range ? {range} : getRollingTerm(unit, count, calendar);
+    },
+  ],
+  ['([yqm])td', resolveToDate],
+  [`(?:the |this )?${UNIT} (?:to date|so far)`, resolveToDate],
+  [
+    `(?:this |the month of )?${MONTH}${OF_YEAR}(?! (?:i|we) (?:see|have|ask|know|claim|get))`,
+    resolveMonth,
+  ],
+  [
+    `last ${MONTH}`,
+    ([name], calendar) =>
+      resolveMonth([name], {
+        ...calendar,
+        latestStart: getPreviousRange(getMonthRange(calendar.today)).to,
+      }),
+  ],
+  [`(?:the )?${DAY} (?:of )?${MONTH}${OF_YEAR}`, resolveDay],
+  [
+    `${MONTH} (?:the )?${DAY}${OF_YEAR}`,
+    ([month, day, year], calendar) => resolveDay([day, month, year], calendar),
+  ],
+  [
+    `(${YEAR})-(\\d\\d)-(\\d\\d)`,
+    ([year, month, day]) => createDayTerm(createIsoDate(Number(year), Number(month), Number(day))),
+  ],
+  ['(\\d{1,2})[-/.](\\d{1,2})[-/.](\\d{4}|\\d\\d)', resolveNumericDate],
+  [`(${YEAR})-(0[1-9]|1[0-2])`, ([year, month]) => ({range: getMonthRange(`${year}-${month}-01`)})],
+  [
+    `(?:the )?(?:calendar )?(?:year )?(${YEAR})(?: calendar year)?`,
+    ([year]) => ({range: createMonthsRange(`${year}-01-01`, 12)}),
+  ],
+  [
+    `(?:the )?(?:${FISCAL} year |fy ?)?(${YEAR}|\\d\\d)[-/](${YEAR}|\\d\\d)(?: ${FISCAL} year| year| fy)?`,
+    ([first, second], calendar) =>
+      parseYear(second) === parseYear(first) + 1
+        ? {range: getFiscalYearFrom(parseYear(first), calendar)}
+        : null,
+  ],
+  [
+    `(?:the )?(?:(?:${FISCAL} year |fy ?)(${YEAR}|\\d\\d)|(${YEAR}) ${FISCAL} year)`,
+    ([yearAfter, yearBefore], calendar) => {
+      const year = parseYear(yearAfter ?? yearBefore);
+      const range = getFiscalYearRange(`${year}-01-01`, calendar);
+      return {range, alternatives: [getFiscalYearFrom(year, calendar)]};
+    },
+  ],
+  [
+    `(?:q|quarter )([1-4])${OF_YEAR}`,
+    ([number, year], calendar) => resolveYearPart(Number(number) - 1, 3, year, calendar),
+  ],
+  [
+    `(${YEAR}) q([1-4])`,
+    ([year, number], calendar) => resolveYearPart(Number(number) - 1, 3, year, calendar),
+  ],
+  [
+    `h([12])${OF_YEAR}`,
+    ([number, year], calendar) => resolveYearPart(Number(number) - 1, 6, year, calendar),
+  ],
+  [
+    `(?:the )?(${ORDINALS.join('|')}) (quarter|half)${OF_YEAR}`,
+    ([ordinal = '', part, year], calendar) => {
+      const index = ORDINALS.findIndex(names => names.includes(ordinal));
+      return resolveYearPart(index, part === 'half' ? 6 : 3, year, calendar);
+    },
+  ],
+  [
+    `(?:the )?(?:last|final) (quarter|half) of (${YEAR}|last year)`,
+    ([part, year], calendar) =>
+      part === 'half'
+        ? resolveYearPart(1, 6, year, calendar)
+        : resolveYearPart(3, 3, year, calendar),
+  ],
+];
+
+const COMPILED_RULES = TERM_RULES.map(
+  ([pattern, resolve]) => [new RegExp(`^(?:${pattern})(?= |$)`), resolve] as const,
+);
+
+/** Returns the longest term at the start of `text`, with the text that follows it. */
+export function matchPeriodTerm(
+  text: string,
+  calendar: Calendar,
+): {term: PeriodTerm; rest: string} | null {
+  let best: {term: PeriodTerm; rest: string} | null = null;
+  for (const [pattern, resolve] of COMPILED_RULES) {
+    const match = pattern.exec(text);
+    const term = match && resolve(match.slice(1), calendar);
+    const rest = text.slice((match?.[0].length ?? 0) + 1);
+    if (term && (best === null || rest.length < best.rest.length)) {
+      best = {term, rest};
+    }
+  }
+  return best;
+}

@@ -1,0 +1,85 @@
+import {foldText} from '../../../utils/text';
+
+export interface Word {
+  /** Lower case, without accents or punctuation. */
+  key: string;
+  /** As typed. */
+  text: string;
+}
+
+const CONTRACTIONS: [RegExp, string][] = [
+  [/\bcan'?t\b/gi, 'can not'],
+  [/\bwon't\b/gi, 'will not'],
+  [/\b(has|have|had|is|are|was|were|do|does|did|should|would|could)n'?t\b/gi, '$1 not'],
+  [/\b(what|who|how|where|that|there)'?s\b/gi, '$1 is'],
+  [/\bi'?m\b/gi, 'I am'],
+  [/\b(i|we|what|who)'?ve\b/gi, '$1 have'],
+  [/'re\b/gi, ' are'],
+  [/\b(how|what|where)'d\b/gi, '$1 did'],
+  [/'d\b/gi, ' would'],
+  [/'ll\b/gi, ' will'],
+  [/'s\b/gi, ''],
+  [/\s[&+]\s/g, ' and '],
+  [/(\w)\s*[–—]\s*(\w)/g, '$1 - $2'],
+];
+/** A date or number with its separators, a word, a hyphen, or a symbol that changes the meaning. */
+const WORD_PATTERN = /\d+(?:[-/.,]\d+)+|[\p{L}\p{N}\p{Sc}]+(?:[&'.][\p{L}\p{N}]+)*|[-%<>=]/gu;
+const NUMERIC = /^[\d/.,-]+$/;
+
+/** Splits `text` into words, with contractions expanded and possessives removed. */
+export function splitWords(text: string): Word[] {
+  const expandedText = CONTRACTIONS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.normalize().replace(/[’‘`]/g, "'"),
+  );
+  return (expandedText.match(WORD_PATTERN) ?? []).map(word => ({
+    text: word,
+    key: NUMERIC.test(word) ? word : foldText(word).replace(/[&'.]/g, ''),
+  }));
+}
+
+function expandChoices(phrase: string): string[] {
+  const match = /\(([^()]*)\)/.exec(phrase);
+  return match
+    ? (match[1] ?? '').split('|').flatMap(option => expandChoices(phrase.replace(match[0], option)))
+    : [phrase.trim().replace(/\s+/g, ' ')];
+}
+
+/**
+ * Maps each phrase to the keys that list it. A list is comma-separated, and "(a|b)" in a phrase is
+ * a choice whose options may be empty.
+ */
+export function indexPhrases<Key extends string>(
+  phraseLists: Partial<Record<Key, string>>,
+): Map<string, Key[]> {
+  const index = new Map<string, Key[]>();
+  for (const [key, list] of Object.entries(phraseLists) as [Key, string][]) {
+    for (const phrase of list.split(',').flatMap(expandChoices)) {
+      index.set(phrase, [...(index.get(phrase) ?? []), key]);
+    }
+  }
+  return index;
+}
+
+export function createWordSet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+const NUMBER_WORDS = [
+  ...createWordSet(`one two three four five six seven eight nine ten eleven twelve thirteen
+    fourteen fifteen sixteen seventeen eighteen nineteen twenty`),
+];
+const NUMBERS = new Map([
+  ...NUMBER_WORDS.map((word, index) => [word, index + 1] as const),
+  ['thirty', 30],
+  ['sixty', 60],
+  ['ninety', 90],
+]);
+
+/** A regular expression source for the numbers that `parseCount` reads. */
+export const COUNT_PATTERN = `\\d{1,3}|${[...NUMBERS.keys()].join('|')}`;
+
+/** Returns the value of a number below 1,000 in digits or as a word, or null. */
+export function parseCount(word: string): number | null {
+  return /^\d{1,3}$/.test(word) ? Number(word) : (NUMBERS.get(word) ?? null);
+}
