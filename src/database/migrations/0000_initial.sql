@@ -1,6 +1,7 @@
 CREATE TABLE `assistant_messages` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`question` text NOT NULL,
+	`reply` text NOT NULL,
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
