@@ -16,6 +16,7 @@ import {Notice} from '../../components/Notice';
 import {QueryScreen} from '../../components/QueryScreen';
 import {QueryView} from '../../components/QueryView';
 import {SectionHeader} from '../../components/SectionHeader';
+import {TextButton} from '../../components/TextButton';
 import {showToast} from '../../components/toast';
 import {useDatabase} from '../../context/BooksContext';
 import {useFormatter, useReferenceData} from '../../context/BusinessContext';
@@ -58,7 +59,6 @@ function StatementForm({accountId, proposal, reconciliationId}: StatementFormPro
   const today = useToday();
   const requestConfirmation = useConfirmation();
   const account = getAccount(useReferenceData(), accountId);
-  const amountSchema = createAmountSchema(formatter, 'any');
   // `values` follows the proposal, which changes when a statement is imported from this screen.
   const {control, setValue} = useForm({
     mode: 'onChange',
@@ -67,7 +67,7 @@ function StatementForm({accountId, proposal, reconciliationId}: StatementFormPro
     resolver: zodResolver(
       z.object({
         date: z.string().refine(value => value <= today, 'Choose a day that is not in the future.'),
-        amount: amountSchema,
+        amount: createAmountSchema(formatter, 'any'),
         isOwed: z.boolean(),
       }),
     ),
@@ -126,7 +126,20 @@ function StatementForm({accountId, proposal, reconciliationId}: StatementFormPro
         <ComparisonCard comparison={comparison} />
         {comparison.causes.length > 0 && (
           <View>
-            <SectionHeader title="Likely causes" />
+            <SectionHeader
+              title="Likely causes"
+              trailing={
+                <TextButton
+                  title="See all entries"
+                  onPress={() =>
+                    navigation.navigate('LedgerEntries', {
+                      title: account.name,
+                      filter: comparison.periodFilter,
+                    })
+                  }
+                />
+              }
+            />
             <RowCard>
               {comparison.causes.map((cause, index) => (
                 <CauseRow

@@ -42,7 +42,7 @@ export function LockDateScreen({navigation}: ScreenProps<'LockDate'>): ReactNode
     {label: 'Last year', date: lastYearEnd},
     {label: 'Last quarter', date: addDays(getFiscalQuarterRange(today, business).from, -1)},
     {label: 'Last month', date: addDays(getMonthRange(today).from, -1)},
-  ];
+  ].filter((preset, index, all) => all.findIndex(other => other.date === preset.date) === index);
   const [date, setDate] = useState(lockDate ?? lastYearEnd);
   const {data: uncategorisedCount = 0} = useBooksQuery(['uncategorisedUpTo', date], session =>
     countUncategorisedUpTo(session, date),

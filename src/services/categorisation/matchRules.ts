@@ -68,8 +68,18 @@ export function createRuleMatcher(
     };
     return {isMatch: compileCondition(rule), suggestion};
   });
+  // Statements repeat their texts, so each distinct subject is matched once.
+  const hasAmountRule = rules.some(rule => rule.field === 'amount');
+  const suggestionsByKey = new Map<string, Suggestion | null>();
   return transaction => {
-    const subject = createRuleSubject(transaction);
-    return compiledRules.find(rule => rule.isMatch(subject))?.suggestion ?? null;
+    const {payee, note, amount} = transaction;
+    const key = `${hasAmountRule ? amount : ''}\0${payee}\0${note}`;
+    let suggestion = suggestionsByKey.get(key);
+    if (suggestion === undefined) {
+      const subject = createRuleSubject(transaction);
+      suggestion = compiledRules.find(rule => rule.isMatch(subject))?.suggestion ?? null;
+      suggestionsByKey.set(key, suggestion);
+    }
+    return suggestion;
   };
 }

@@ -4,6 +4,7 @@ import {selectRows} from '../../database/bulk';
 import type {Database} from '../../database/database';
 import {transactions} from '../../database/schema';
 import type {Rule, Transaction} from '../../types';
+import {countDaysBetween} from '../../utils/dates';
 import {ProgressOptions, reportProgress} from '../../utils/progress';
 import {foldText} from '../../utils/text';
 import {loadReferenceData} from '../settings/referenceData';
@@ -24,7 +25,7 @@ export interface RulePreview {
   matchCount: number;
   /** The matches that are neither confirmed nor locked, which a rule can categorise. */
   unconfirmedCount: number;
-  /** The most recently added matches. */
+  /** The latest of the most recently added matches. */
   examples: RuleMatch[];
   /** An earlier rule that gives one of the recent matches another category. */
   overridingRule: Rule | null;
@@ -83,7 +84,9 @@ export async function previewRule(
   return {
     matchCount,
     unconfirmedCount,
-    examples: recentMatches.slice(0, EXAMPLE_COUNT),
+    examples: recentMatches
+      .sort((left, right) => countDaysBetween(left.date, right.date))
+      .slice(0, EXAMPLE_COUNT),
     overridingRule: overridingRule ?? null,
   };
 }

@@ -194,3 +194,21 @@ test.each([
 ])('the condition %j has the problem %s', (condition, expectedKind) => {
   expect(findConditionProblem({...FUEL_CONDITION, ...condition}).kind).toBe(expectedKind);
 });
+
+test('an amount rule distinguishes transactions with the same text', async () => {
+  const small = await addFuelPurchase({amount: 400});
+  const large = await addFuelPurchase({amount: 6000});
+  await saveFuelRule({
+    field: 'amount',
+    op: 'lessThan',
+    value: '500',
+    categoryId: books.categoryIds.meals,
+  });
+
+  await saveFuelRule();
+
+  expect([await readCategoryId(small), await readCategoryId(large)]).toEqual([
+    books.categoryIds.meals,
+    books.categoryIds.vehicle,
+  ]);
+});

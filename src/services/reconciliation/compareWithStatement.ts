@@ -5,10 +5,16 @@ import type {Session} from '../../database/database';
 import {transactions} from '../../database/schema';
 import type {Transaction} from '../../types';
 import {IsoDate, addDays, countDaysBetween} from '../../utils/dates';
+import type {PostingFilter} from '../ledger/postingFilter';
 import {findFirstTransactionDate, getAccount} from '../settings/accounts';
 import {loadReferenceData} from '../settings/referenceData';
 import {DUPLICATE_DAY_WINDOW} from '../transactions/duplicateCriteria';
-import {StatementBalance, getBookBalance, listReconciliations} from './reconciliations';
+import {
+  StatementBalance,
+  createBalanceFilter,
+  getBookBalance,
+  listReconciliations,
+} from './reconciliations';
 
 const TRANSACTIONS_PER_CAUSE = 3;
 /** A typed date and the bank's date for one payment are at most this many days apart. */
@@ -41,6 +47,8 @@ export interface StatementComparison {
   bookBalance: number;
   /** The statement's balance minus the books'. */
   difference: number;
+  /** Selects the account's entries from the last date that still agrees to the statement's. */
+  periodFilter: PostingFilter;
   /** The most specific first; none when the balances agree. */
   causes: LikelyCause[];
 }
@@ -141,21 +149,21 @@ export async function compareWithStatement(
 ): Promise<StatementComparison> {
   const bookBalance = await getBookBalance(session, statement.accountId, statement.date);
   const difference = statement.balance - bookBalance;
-  if (difference === 0) {
-    return {statement, bookBalance, difference, causes: []};
-  }
-  if (statement.balance === -bookBalance) {
-    return {
-      statement,
-      bookBalance,
-      difference,
-      causes: [{kind: 'oppositeSign'}, {kind: 'missingTransaction'}],
-    };
-  }
   // Up to a reconciliation that still holds, the books are right, and so is the opening balance.
   const history = await listReconciliations(session, statement.accountId);
   const agreedRows = history.filter(row => row.difference === 0);
   const agreedDate = agreedRows.find(row => row.date < statement.date)?.date ?? null;
+  const periodFilter = {
+    ...createBalanceFilter(statement.accountId, statement.date),
+    from: agreedDate === null ? undefined : addDays(agreedDate, 1),
+  };
+  const comparison = {statement, bookBalance, difference, periodFilter};
+  if (difference === 0) {
+    return {...comparison, causes: []};
+  }
+  if (statement.balance === -bookBalance) {
+    return {...comparison, causes: [{kind: 'oppositeSign'}, {kind: 'missingTransaction'}]};
+  }
   const causes: LikelyCause[] = [
     ...(await findTransactionCauses(session, statement, agreedDate, difference)),
     ...(agreedRows.length > 0
@@ -164,5 +172,5 @@ export async function compareWithStatement(
     ...(await findImportGap(session, statement)),
     {kind: 'missingTransaction'},
   ];
-  return {statement, bookBalance, difference, causes};
+  return {...comparison, causes};
 }

@@ -112,7 +112,7 @@ function CategoryForm({title, usage, initialType}: CategoryFormProps): ReactNode
             onChange={applyTypeDefaults}
           />
         )}
-        <TextField control={control} name="name" label="Name" placeholder="Such as Tool hire" />
+        <TextField control={control} name="name" label="Name" placeholder="What you call it" />
         {usage?.isTypeFixed && (
           <ValueRow
             label="Type"
