@@ -27,7 +27,7 @@ test('settings', async ({page}) => {
   await openDemoBooks(page);
   await pressButton(page, 'Settings');
   await captureScreen(page, 'settings');
-  await page.getByRole('button', {name: 'About and privacy'}).scrollIntoViewIfNeeded();
+  await page.getByRole('button', {name: 'Delete all data'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-end');
   for (const [name, route, params] of [
     ['settings-about', 'About', {}],

@@ -18,6 +18,9 @@ import {listActive} from '../../services/settings/referenceData';
 import {createThemedStyles} from '../../theme';
 import {PALETTE} from '../../utils/palette';
 import {getInitials} from '../../utils/text';
+import {AiSettingsRows} from '../ai/AiSettingsRows';
+import {AppLockRow} from '../appLock/AppLockRow';
+import {DeleteAllDataRow, ExportAndBackupRow} from '../backup/DataSettingsRows';
 import {formatFiscalYearStart} from '../setup/FiscalYearField';
 
 const APPEARANCES: {value: Appearance; label: string}[] = [
@@ -153,6 +156,7 @@ export function SettingsScreen({navigation: {navigate}}: ScreenProps<'Settings'>
       <View>
         <SectionHeader title="Your data" />
         <RowCard>
+          <ExportAndBackupRow />
           <SettingsRow
             title="Import history"
             icon="history"
@@ -168,9 +172,14 @@ export function SettingsScreen({navigation: {navigate}}: ScreenProps<'Settings'>
         </RowCard>
       </View>
       <View>
+        <SectionHeader title="AI" />
+        <AiSettingsRows />
+      </View>
+      <View>
         <SectionHeader title="This phone" />
         <RowCard>
           <AppearanceRow />
+          <AppLockRow />
           <SettingsRow
             title="About and privacy"
             icon="information-outline"
@@ -179,6 +188,9 @@ export function SettingsScreen({navigation: {navigate}}: ScreenProps<'Settings'>
           />
         </RowCard>
       </View>
+      <RowCard>
+        <DeleteAllDataRow />
+      </RowCard>
     </ScrollScreen>
   );
 }

@@ -4,6 +4,7 @@ import type {Session} from '../../database/database';
 import {suggestions, transactions} from '../../database/schema';
 import type {Suggestion, TransactionRecord} from '../../types';
 import {splitIntoChunks} from '../../utils/collections';
+import {visitInTimeSlices} from '../../utils/timeSlices';
 import type {ReferenceData} from '../settings/referenceData';
 import {SUGGESTION_FIELD, loadTransactions} from '../transactions/loadTransactions';
 import {storeTransactions} from '../transactions/storeTransactions';
@@ -72,12 +73,12 @@ export async function recategoriseTransactions(
   const previousRecords: TransactionRecord[] = [];
   for (const chunk of splitIntoChunks(rows, RECORDS_PER_CHUNK)) {
     const changes = new Map<number, Suggestion | null>();
-    for (const row of chunk) {
+    await visitInTimeSlices(chunk, row => {
       const suggestion = categorise(row) ?? retainSuggestion(reference, row);
       if (!isSameDecision(suggestion, row.suggestion)) {
         changes.set(row.id, suggestion);
       }
-    }
+    });
     const records = await loadTransactions(session, changes.keys());
     const changedRecords = records.map(record =>
       applySuggestion(reference, record, changes.get(record.id) ?? null),

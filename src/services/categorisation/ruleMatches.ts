@@ -7,6 +7,7 @@ import type {Rule, Transaction} from '../../types';
 import {countDaysBetween} from '../../utils/dates';
 import {ProgressOptions, reportProgress} from '../../utils/progress';
 import {foldText} from '../../utils/text';
+import {visitInTimeSlices} from '../../utils/timeSlices';
 import {loadReferenceData} from '../settings/referenceData';
 import {loadRules} from './categoriser';
 import {RuleCondition, compileCondition, createRuleSubject} from './matchRules';
@@ -65,10 +66,15 @@ export async function previewRule(
     const source: SQL = sql`${transactions} where ${id} < ${beforeId} and ${createCandidateFilter(rule)}
       order by ${id} desc limit ${ROWS_PER_PAGE}`;
     const rows = await database.read(session => selectRows(session, fields, source));
-    const matches = rows.filter(row => isMatch(createRuleSubject(row)));
-    matchCount += matches.length;
-    unconfirmedCount += matches.filter(row => row.isOpen).length;
-    recentMatches.push(...matches.slice(0, OVERRIDE_SAMPLE_SIZE - recentMatches.length));
+    await visitInTimeSlices(rows, row => {
+      if (isMatch(createRuleSubject(row))) {
+        matchCount++;
+        unconfirmedCount += row.isOpen;
+        if (recentMatches.length < OVERRIDE_SAMPLE_SIZE) {
+          recentMatches.push(row);
+        }
+      }
+    });
     beforeId = rows[ROWS_PER_PAGE - 1]?.id;
     await reportProgress({signal}, 0);
   }

@@ -3,10 +3,18 @@
 import {lte, sql} from 'drizzle-orm';
 import {VAT_REGISTERED_BUSINESS} from '../../../dev/demo/businessSetups';
 import {importStatement, previewStatement} from '../../../dev/demo/importStatement';
+import {createFakeLocalModel} from '../../../dev/platform/fakeLocalModel';
+import {TEST_API_KEY} from '../../../dev/platform/fakeRemoteCategoriser';
+import {createTestAiCapabilities} from '../../../dev/platform/test/aiCapabilities';
 import {addTestTransaction, createTestBooks} from '../../../dev/testing/testBooks';
 import * as testInvoices from '../../../dev/testing/testInvoices';
 import {PAPER_CO_VALUES, addTestReceipt} from '../../../dev/testing/testReceipts';
-import {createTestDraft, readAllTransactions} from '../../../dev/testing/testTransactions';
+import {
+  addTestBankLine,
+  createTestDraft,
+  createTestSuggestion,
+  readAllTransactions,
+} from '../../../dev/testing/testTransactions';
 import {DATABASE_FILE_NAME, openBooksAt} from '../../database/booksDirectory';
 import {
   invoices,
@@ -16,6 +24,9 @@ import {
   transactions,
   writeOffs,
 } from '../../database/schema';
+import {saveRemoteAiSettings} from '../ai/providerKey';
+import {runLocalStage} from '../ai/localStage';
+import {runRemoteStage} from '../ai/remoteStage';
 import {deleteRule, moveRule, saveRule} from '../categorisation/rules';
 import {commitImport} from '../imports/commitImport';
 import {DEFAULT_CHOICES} from '../imports/preview';
@@ -84,6 +95,11 @@ async function addRecords(target) {
   await add({payee: 'Kiosk', amount: 330, categoryId: office});
   await add({payee: 'Kiosk', amount: 340, categoryId: meals});
   await add({payee: 'Kiosk', amount: 350});
+  await addTestBankLine(target, {
+    ...LOCKED,
+    payee: 'ZX TRADING',
+    suggestion: createTestSuggestion(office, 0.2),
+  });
   return {
     rule,
     laterRule,
@@ -143,6 +159,18 @@ function editTransaction(record, fields) {
 async function issueCreditNote() {
   const creditNote = {kind: 'creditNote', originId: fixture.unpaid.id, ...LOCKED_DOCUMENT};
   await testInvoices.issueTestDocument(books, creditNote);
+}
+
+function runLocalModel() {
+  const localModel = createFakeLocalModel({categoryKey: 'meals', confidence: 0.95});
+  return runLocalStage(database, localModel, new Set());
+}
+
+async function runRemoteModel() {
+  const capabilities = createTestAiCapabilities();
+  const provider = {vendorId: 'openai', modelName: 'test-model', apiKey: TEST_API_KEY};
+  await saveRemoteAiSettings(database, capabilities.keyStore, {isEnabled: true, provider});
+  await runRemoteStage(database, capabilities, new Set());
 }
 
 /** The routes that the user aims at a locked record. Each is refused. */
@@ -220,6 +248,8 @@ const SKIPPING_ROUTES = {
       database,
       createStatement(`${LOCK_DATE},Quayside,-9.10\n${OPEN_DATE},Quayside,-9.20`),
     ),
+  'the on-device model': runLocalModel,
+  'remote AI': runRemoteModel,
   'adding a rule': () => saveRule(database, createRule('lantern', 'meals')),
   'moving a rule': () => moveRule(database, fixture.laterRule.id, 0),
   'deleting a rule': () => deleteRule(database, fixture.rule),
