@@ -10,13 +10,22 @@ const PHONE_METRICS = {
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
 
-/** Starts the whole app on `storage`, and resolves once its first screen is shown. */
+/** Starts the whole app on `storage`. */
+export function startApp(
+  storage: TestStorage,
+  overrides: Partial<TestPlatform> = {},
+): TestPlatform {
+  const platform = {...createTestPlatform(storage), ...overrides};
+  render(<App platform={platform} initialMetrics={PHONE_METRICS} />);
+  return platform;
+}
+
+/** Starts the app, and resolves once its first screen is shown. */
 export async function renderApp(
   storage: TestStorage,
   overrides: Partial<TestPlatform> = {},
 ): Promise<TestPlatform> {
-  const platform = {...createTestPlatform(storage), ...overrides};
-  render(<App platform={platform} initialMetrics={PHONE_METRICS} />);
+  const platform = startApp(storage, overrides);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return platform;
 }
