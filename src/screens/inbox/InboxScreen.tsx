@@ -20,6 +20,7 @@ import {sumBy} from '../../utils/collections';
 import {PALETTE} from '../../utils/palette';
 import {formatCount} from '../../utils/text';
 import {ModelProgress} from '../ai/ModelProgress';
+import {BackupReminder} from '../backup/BackupReminder';
 import {useBulkRunner} from '../transactions/useBulkActions';
 import {useChangeAction} from '../transactions/useChangeAction';
 import {EmptyInbox} from './EmptyInbox';
@@ -120,6 +121,7 @@ export function InboxScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <SummaryCard summary={summary} />
+            <BackupReminder />
             <ModelProgress />
           </View>
         }

@@ -33,10 +33,11 @@ export function formatGroupKey({normPayee, direction}: PayeeGroupKey): string {
 /** Locked transactions cannot be resolved, and proposed transfers have items of their own. */
 function selectOpenRows({business}: ReferenceData, proposals: TransferProposal[]): SQL {
   const proposedIds = proposals.flatMap(({outId, inId}) => [outId, inId]);
+  const isProposed = proposedIds.length > 0 ? isInList(transactions.id, proposedIds) : sql`false`;
   // The first condition is that of the partial index, which SQLite must see verbatim.
   return sql`transactions indexed by transactions_unconfirmed
     where status <> 'confirmed' and status = 'uncategorised' and date > ${business.lockDate ?? ''}
-      and not ${isInList(transactions.id, proposedIds)}`;
+      and not ${isProposed}`;
 }
 
 /** Lists up to `limit` groups, those with the most transactions first. */

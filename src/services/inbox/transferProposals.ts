@@ -29,6 +29,7 @@ export async function listTransferProposals(
     return [];
   }
   const lockDate = business.lockDate ?? '';
+  // `deposit` and `twin` use indexes alone, so only the rows of equal amounts are read.
   const candidates = await selectRows(
     session,
     {
@@ -39,11 +40,13 @@ export async function listTransferProposals(
       date: sql<IsoDate>`sent.date`,
       amount: sql<number>`sent.amount`,
     },
-    sql`transactions as received indexed by transactions_unconfirmed
-      cross join transactions as sent on sent.amount = received.amount
-        and sent.date between date(received.date, ${`-${TRANSFER_DAY_WINDOW} days`})
-          and date(received.date, ${`+${TRANSFER_DAY_WINDOW} days`})
-      where received.status <> 'confirmed' and received.direction = 'in'
+    sql`transactions as deposit indexed by transactions_unconfirmed
+      cross join transactions as twin on twin.amount = deposit.amount and twin.id <> deposit.id
+        and twin.date between date(deposit.date, ${`-${TRANSFER_DAY_WINDOW} days`})
+          and date(deposit.date, ${`+${TRANSFER_DAY_WINDOW} days`})
+      cross join transactions as received on received.id = deposit.id
+      cross join transactions as sent on sent.id = twin.id
+      where deposit.status <> 'confirmed' and deposit.direction = 'in'
         and sent.status <> 'confirmed' and sent.direction = 'out'
         and sent.account_id <> received.account_id
         and sent.linked_amount + received.linked_amount = 0
