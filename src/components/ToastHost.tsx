@@ -1,15 +1,25 @@
-import {ReactNode} from 'react';
+import {ReactNode, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
+import {navigationRef} from '../navigation/navigationRef';
 import {createThemedStyles, darkColors, sizes} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {TextButton} from './TextButton';
 import type {ToastAction} from './toast';
 
-/** The height of the tab bar or of a screen's footer, which the toast stays above. */
-const BOTTOM_BAR_HEIGHT = 80;
+/** The toast stays above a screen's footer, and above a tab's bar and plus button. */
+const FOOTER_CLEARANCE = 80;
+const TAB_CLEARANCE = 136;
+
+function subscribeToNavigation(onChange: () => void): () => void {
+  return navigationRef.addListener('state', onChange);
+}
+
+function isTabShown(): boolean {
+  return navigationRef.isReady() && navigationRef.getRootState().routes.at(-1)?.name === 'Tabs';
+}
 
 function ToastMessage({
   type,
@@ -55,7 +65,10 @@ const CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const {bottom} = useSafeAreaInsets();
-  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_BAR_HEIGHT} />;
+  const clearance = useSyncExternalStore(subscribeToNavigation, isTabShown)
+    ? TAB_CLEARANCE
+    : FOOTER_CLEARANCE;
+  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + clearance} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

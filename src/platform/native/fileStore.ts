@@ -1,7 +1,8 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {Buffer} from 'buffer';
 import {Platform} from 'react-native';
-import type {ByteRange, FileStore} from '../files';
+import BlobUtil from 'react-native-blob-util';
+import {ByteRange, CACHE_DIRECTORY, FileStore} from '../files';
 import {
   RootDirectories,
   convertPathToUri,
@@ -23,6 +24,9 @@ const ROOTS: RootDirectories = {
   data: `${SQLITE_DIRECTORY}/${DATA_DIRECTORY_NAME}`,
   cache: fs.CachesDirectoryPath,
 };
+
+/** On Android, react-native-fs truncates a read's offset to 32 bits. */
+const MAX_READ_OFFSET = 2 ** 31 - 1;
 
 /** Converts a FileStore path to the absolute path that a native library needs. */
 export function getAbsolutePath(path: string): string {
@@ -54,7 +58,15 @@ async function readBase64(path: string, range?: ByteRange): Promise<string> {
   }
   // Android mishandles a read past the end, and iOS reads the whole file for a length of 0.
   const length = Math.min(range.length, (await getSize(path)) - range.offset);
-  return length > 0 ? fs.read(getAbsolutePath(path), length, range.offset, 'base64') : '';
+  if (length <= 0) {
+    return '';
+  }
+  if (range.offset <= MAX_READ_OFFSET) {
+    return fs.read(getAbsolutePath(path), length, range.offset, 'base64');
+  }
+  const slicePath = await prepareDestination(`${CACHE_DIRECTORY}/slice-${range.offset}`);
+  await BlobUtil.fs.slice(getAbsolutePath(path), slicePath, range.offset, range.offset + length);
+  return fs.readFile(slicePath, 'base64').finally(() => fs.unlink(slicePath));
 }
 
 /** Hermes has TextEncoder and btoa natively, whereas react-native-fs encodes in JavaScript. */
