@@ -1,3 +1,4 @@
+import {memoise} from './memoise';
 import {foldText} from './text';
 
 export interface PayeeNames {
@@ -54,20 +55,24 @@ const VOWEL = /[aeiouy]|[^ -~]/;
 interface Word {
   text: string;
   key: string;
+/** Whether it has digits that are not part of a name. */
+isReference: boolean;
 }
 
 function isBoilerplate(words: Word[], index: number): boolean {
   const key = words[index]?.key ?? '';
-  const nextKey = words[index + 1]?.key ?? '';
-  if (OPENING_WORDS.has(key) || isReference(key)) {
+  
+  if (OPENING_WORDS.has(key) || words[index]?.isReference) {
     return true;
   }
   if (PREPOSITIONS.has(key)) {
     return index > 0;
   }
-  const isBeforeBoilerplate =
+  if (!CONTEXT_WORDS.has(key)) {return false;}
+const nextKey = words[index + 1]?.key ?? '';
+const isBeforeBoilerplate =
     OPENING_WORDS.has(nextKey) || PREPOSITIONS.has(nextKey) || isPhraseEnd(words, index + 1);
-  return CONTEXT_WORDS.has(key) && (isBeforeBoilerplate || isPhraseEnd(words, index));
+  return isBeforeBoilerplate || isPhraseEnd(words, index);
 }
 
 /** Returns whether the word at `index` completes one of TWO_WORD_PHRASES. */
@@ -75,24 +80,23 @@ function isPhraseEnd(words: Word[], index: number): boolean {
   return TWO_WORD_PHRASES.has(`${words[index - 1]?.key} ${words[index]?.key}`);
 }
 
-function isReference(key: string): boolean {
-  return DIGIT.test(key) && !NAME_WITH_DIGIT.test(key);
+
+
+function hasDigit(word: Word | undefined): boolean {
+return word !== undefined && DIGIT.test(word.key);
 }
 
 function isDatePart(words: Word[], index: number): boolean {
   const key = words[index]?.key ?? '';
-  const isBeforeNumber = DIGIT.test(words[index + 1]?.key ?? '');
   if (key === 'on' || key === 'card') {
-    return isBeforeNumber;
+    return hasDigit(words[index + 1]);
   }
-  return MONTH_WORDS.has(key) && (isBeforeNumber || DIGIT.test(words[index - 1]?.key ?? ''));
+  return MONTH_WORDS.has(key) && (hasDigit(words[index + 1]) || hasDigit(words[index - 1]));
 }
 
-function splitWords(text: string): Word[] {
-  return text
-    .split(WORD_SEPARATOR)
-    .map(word => ({text: word, key: foldText(word).replace(PUNCTUATION, '')}))
-    .filter(word => word.text !== '');
+function parseWord(text: string): Word {
+  const key = foldText(text).replace(PUNCTUATION, '');
+  return {text, key, isReference: DIGIT.test(key) && !NAME_WITH_DIGIT.test(key)};
 }
 
 /** Returns the words that name the payee, without boilerplate, dates and references. */
@@ -107,7 +111,7 @@ function selectNameWords(words: Word[]): Word[] {
       break;
     }
     const isBranchNumber = index === words.length - 1 && SHORT_NUMBER.test(word.text);
-    if (isBranchNumber || !(isReference(word.key) || isDatePart(words, index))) {
+    if (isBranchNumber || !(word.isReference || isDatePart(words, index))) {
       nameWords.push(word);
     }
     index++;
@@ -121,9 +125,9 @@ function capitaliseWord({text, key}: Word): string {
   return isAbbreviation ? text : text.charAt(0) + text.slice(1).toLowerCase();
 }
 
-/** Derives the comparison key and the readable name from the text of a bank line. */
-export function parsePayee(payee: string): PayeeNames {
-  const allWords = splitWords(payee.includes('*') ? payee.replace(PROCESSOR_PREFIX, ' ') : payee);
+function deriveNames(payee: string, getWord: (text: string) => Word): PayeeNames {
+  const text = payee.includes('*') ? payee.replace(PROCESSOR_PREFIX, ' ') : payee;
+  const allWords = text.split(WORD_SEPARATOR).filter(Boolean).map(getWord);
   const nameWords = selectNameWords(allWords);
   const keys = nameWords
     .map(word => word.key)
@@ -135,6 +139,17 @@ export function parsePayee(payee: string): PayeeNames {
   const name = nameWords.map(word => word.text).join(' ');
   const displayName = name === name.toUpperCase() ? nameWords.map(capitaliseWord).join(' ') : name;
   return {normPayee: keys.join(' '), displayPayee: displayName.replace(/[\s,;:-]+$/, '')};
+}
+
+/** Derives the comparison key and the readable name from the text of a bank line. */
+export function parsePayee(payee: string): PayeeNames {
+  return deriveNames(payee, parseWord);
+}
+
+/** Returns `parsePayee` for a whole statement: it reads each distinct payee and word once. */
+export function createPayeeParser(): (payee: string) => PayeeNames {
+  const getWord = memoise(parseWord);
+  return memoise((payee: string) => deriveNames(payee, getWord));
 }
 
 export function getPayeeTokens(normPayee: string): Set<string> {

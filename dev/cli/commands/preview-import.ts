@@ -1,5 +1,6 @@
+import {randomUUID} from 'node:crypto';
 import {readFileSync, statSync} from 'node:fs';
-import {openCurrentBooks} from '../../../src/database/booksDirectory';
+import {BooksStorage, openBooksAt} from '../../../src/database/booksDirectory';
 import type {Database} from '../../../src/database/database';
 import type {DateOrder} from '../../../src/platform/locale';
 import {describeRejection} from '../../../src/services/imports/describeRejection';
@@ -45,10 +46,10 @@ function addExistingTransactions(
   });
 }
 
-async function previewImport(request: PreviewRequest): Promise<object> {
+async function previewImport(storage: BooksStorage, request: PreviewRequest): Promise<object> {
   const {path, currency, accountType = 'bank', dateOrder} = request;
   assertFileSize(statSync(path).size);
-  const {database} = await openCurrentBooks(createTemporaryStorage({getNow: () => new Date()}));
+  const {database} = await openBooksAt(storage, randomUUID());
   try {
     await createBusiness(database, {...UNREGISTERED_BUSINESS, currency});
     const account = await saveAccount(database, {name: 'Imported account', type: accountType});
@@ -77,5 +78,6 @@ async function previewImport(request: PreviewRequest): Promise<object> {
 }
 
 export function runCommand(): Promise<void> {
-  return serveRequests(previewImport);
+  const storage = createTemporaryStorage({getNow: () => new Date()});
+return serveRequests<PreviewRequest>(request => previewImport(storage, request));
 }

@@ -111,7 +111,7 @@ export function PreviewSummary({
           title={fileName}
           subtitle={
             from && to
-              ? `${formatDateRange({from, to})} · into ${accountNames}`
+              ? `${formatDateRange({from, to})}\nInto ${accountNames}`
               : 'No row could be read'
           }
           onPress={() => onOpenStep('accounts')}

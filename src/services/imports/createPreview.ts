@@ -2,7 +2,7 @@ import type {Database, Session} from '../../database/database';
 import {transactions} from '../../database/schema';
 import {groupBy, requireValue} from '../../utils/collections';
 import {DateRange, IsoDate, getDayNumber} from '../../utils/dates';
-import {parsePayee} from '../../utils/payee';
+import {createPayeeParser} from '../../utils/payee';
 import {ProgressOptions, createPhaseOptions} from '../../utils/progress';
 import {createCategoriser} from '../categorisation/categoriser';
 import {matchDepositsToInvoices} from '../invoices/matchDeposits';
@@ -11,7 +11,8 @@ import {getAccount} from '../settings/accounts';
 import {isDateLocked} from '../settings/lockDate';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
 import {isIdInColumns} from '../settings/references';
-import {memoise, visitWithProgress} from './iteration';
+import {memoise} from '../../utils/memoise';
+import {visitWithProgress} from './iteration';
 import type {DatedRow} from './matching/loadCandidates';
 import {matchRowsToBooks} from './matching/matchBooks';
 import {linkTransfers} from './matching/matchTransfers';
@@ -38,7 +39,7 @@ async function stageRows(
   accountIds: (number | null)[],
   options: ProgressOptions,
 ): Promise<DatedRow[]> {
-  const getNames = memoise(parsePayee);
+  const getNames = createPayeeParser();
   const getRowDayNumber = memoise(getDayNumber);
   const datedRows: DatedRow[] = [];
   await visitWithProgress(statement.rows, options, statementRow => {

@@ -16,21 +16,6 @@ export async function visitWithProgress<T>(
   }
 }
 
-/** Returns `compute` with a cache that lives as long as the returned function. */
-export function memoise<Value extends {} | null>(
-  compute: (text: string) => Value,
-): (text: string) => Value {
-  const cache = new Map<string, Value>();
-  return text => {
-    let value = cache.get(text);
-    if (value === undefined) {
-      value = compute(text);
-      cache.set(text, value);
-    }
-    return value;
-  };
-}
-
 export function countWhere<T>(items: readonly T[], predicate: (item: T) => unknown): number {
   return items.filter(predicate).length;
 }

@@ -1,7 +1,7 @@
 import type {Database} from '../../database/database';
 import type {DateOrder} from '../../platform/locale';
-import type {ProgressOptions} from '../../utils/progress';
-import {createPhaseOptions} from '../../utils/progress';
+import {requireValue} from '../../utils/collections';
+import {ProgressOptions, createPhaseOptions, reportProgress} from '../../utils/progress';
 import {getAccount} from '../settings/accounts';
 import {loadReferenceData} from '../settings/referenceData';
 import {createImportPreview} from './createPreview';
@@ -15,7 +15,6 @@ import {
   convertStatement,
   resolveSettings,
 } from './readStatement';
-import {requireValue} from '../../utils/collections';
 
 export interface ImportPlan {
   source: StatementSource;
@@ -59,7 +58,8 @@ export async function prepareImport(
     isCardAccount: getAccount(reference, accountId).type === 'card',
   };
   const resolved = resolveSettings(source, context, rememberedAnswers, answers);
-  const statement = await convertStatement(
+  await reportProgress(options, 0);
+const statement = await convertStatement(
     source,
     resolved.settings,
     currency,

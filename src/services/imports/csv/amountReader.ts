@@ -1,5 +1,6 @@
 import type {Direction} from '../../../types';
-import {countWhere, memoise} from '../iteration';
+import {memoise} from '../../../utils/memoise';
+import {countWhere} from '../iteration';
 import {convertToMinorUnits} from '../parsing/parseAmounts';
 import {rejectAmount} from '../parsing/rejections';
 import type {ColumnMapping, DecimalSeparator, Rejection} from '../statement';

@@ -1,7 +1,8 @@
 import type {IsoDate} from '../../../utils/dates';
 import {getMinorDigits} from '../../../utils/money';
 import type {ProgressOptions} from '../../../utils/progress';
-import {memoise, visitWithProgress} from '../iteration';
+import {memoise} from '../../../utils/memoise';
+import {visitWithProgress} from '../iteration';
 import {isOtherCurrency} from '../parsing/currencies';
 import {detectDecimalSeparator} from '../parsing/parseAmounts';
 import {rejectDate} from '../parsing/rejections';

@@ -1,6 +1,7 @@
 // Ranks each way in which a table could state its amounts. A running balance that follows one of
 // them proves it; otherwise headings and the look of the values decide.
-import {countWhere, findBest, memoise} from '../iteration';
+import {memoise} from '../../../utils/memoise';
+import {countWhere, findBest} from '../iteration';
 import {findCurrencyMark, isOtherCurrency} from '../parsing/currencies';
 import {AmountColumns, createAmountReader} from './amountReader';
 import type {ColumnProfile, TableProfile} from './profileColumns';

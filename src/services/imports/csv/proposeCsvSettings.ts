@@ -67,7 +67,7 @@ function detectSign(
   }));
   const cardSign = detectCardSign(rows.filter(row => row.amount !== 0));
   const hasNegativeRepayment = rows.some(
-    row => row.amount < 0 && /thank/i.test(row.payee) && isCardRepayment(row.payee),
+    row => row.amount < 0 && /thank|rece|merci/i.test(row.payee) && isCardRepayment(row.payee),
   );
   if (
     isCardAccount ||
@@ -80,10 +80,13 @@ function detectSign(
     return AS_WRITTEN;
   }
   const isUnsigned = countWhere(amounts, amount => amount < 0) === 0;
+  // Without headings, an empty column after the amounts is usually that of the credits.
+  const isBeforeEmptyColumn = amountColumn?.heading === '' && profile.columns[columns.amount + 1]?.kind === 'empty';
+  const isDebitColumn = amountColumn?.role === 'debit' || isBeforeEmptyColumn;
   // One step of a balance is too little evidence against a file's own signs.
   const isSignInverted =
     (provenSign === -1 && (isUnsigned || amounts.length > 2)) ||
-    (isUnsigned && amountColumn?.role === 'debit') ||
+    (isUnsigned && isDebitColumn) ||
     isContradictedByTypes(profile, amounts);
   return {isSignInverted, isAmbiguous: isSignInverted || isUnsigned};
 }
@@ -112,7 +115,7 @@ export function proposeCsvSettings(
   const profile = profileTable(table, minorDigits);
   const detection = detectAmountColumns(table, profile, context.currency);
   const columns = chosenColumns ?? {
-    date: profile.dateColumn,
+    date: profile.dateColumn ?? profile.columns.find(({role}) => role === 'date')?.index ?? null,
     ...detection.columns,
     balance: detection.balance,
     ...detectTextColumns(profile, detection.columns.direction),
@@ -136,7 +139,7 @@ export function proposeCsvSettings(
   );
   const isMappingDoubtful =
     detection.isAmbiguous ||
-    columns.date === null ||
+    (profile.dateColumn === null) ||
     table.hasUnreadableText ||
     isAmountSplit(table, profile, columns.amount);
   return {

@@ -69,6 +69,12 @@ describe('sign', () => {
     expect([result.requiredInputs, result.rows[0].amount]).toEqual([[], -7600]);
   });
 
+  test('preselects money out for unsigned amounts before an empty column', async () => {
+    const result = await readTestStatement('13/03/2027,Paper Co,42.50,\n14/03/2027,Kiosk,9.00,\n');
+
+    expect([result.requiredInputs, result.rows[0].amount]).toEqual([['sign'], -4250]);
+  });
+
   test('asks about two unnamed amount columns without a balance', async () => {
     const result = await readTestStatement('13/03/2027,Paper Co,42.50,\n14/03/2027,Alder,,90.00\n');
 

@@ -1,6 +1,7 @@
 // Finds the table of transactions in a CSV file: its delimiter, its heading and its first row.
 import type {ProgressOptions} from '../../../utils/progress';
-import {countWhere, findBest, findMostFrequent, memoise} from '../iteration';
+import {memoise} from '../../../utils/memoise';
+import {countWhere, findBest, findMostFrequent} from '../iteration';
 import {AmountTokeniser, createAmountTokeniser} from '../parsing/parseAmounts';
 import {DateReader, createDateReader, isValidDate, readDate} from '../parsing/parseDates';
 import {UnreadableStatementError} from '../statementErrors';
@@ -11,7 +12,8 @@ const DELIMITERS = [',', ';', '\t', '|', '~', ':'];
 /** The number of leading lines in which the delimiter and the heading are sought. */
 const HEAD_LINE_COUNT = 80;
 const HEAD_LENGTH = 65_536;
-const UNREADABLE_CHARACTER = /[\u0080-\u009f\ufffd]/;
+/** A control or replacement character, or a UTF-8 letter that was read as two Latin-1 ones. */
+const UNREADABLE_CHARACTER = /[\u0080-\u009f\ufffd]|Ã[\u00a1-\u00bf]/;
 
 export interface CsvTable {
   format: 'csv';
@@ -24,7 +26,7 @@ export interface CsvTable {
   records: CsvRecord[];
   /** The last record, when the file stops in the middle of it. */
   incompleteRecord: CsvRecord | null;
-  /** Whether decoding left control or replacement characters in place of letters. */
+  /** Whether decoding left other characters in place of letters. */
   hasUnreadableText: boolean;
   isDateText: (text: string) => boolean;
   readDate: DateReader;
@@ -130,13 +132,12 @@ export async function readCsvTable(fileText: string, options: ProgressOptions): 
     throw new UnreadableStatementError('noTransactions');
   }
 
-  const widths = records
-    .slice(0, HEAD_LINE_COUNT)
-    .filter(record => record !== lastRecord && hasDate(record, readers))
-    .map(({cells}) => cells.length);
-  const width = Math.max(headingCells.length, findMostFrequent(widths) ?? lastRecord.cells.length);
+  const datedRecords = records.slice(0, HEAD_LINE_COUNT).filter(record => hasDate(record, readers));
+  const usualWidth = findMostFrequent(datedRecords.map(({cells}) => cells.length));
+  const width = Math.max(headingCells.length, usualWidth ?? lastRecord.cells.length);
   const headings = Array.from({length: width}, (_, index) => headingCells[index] ?? '');
-  const isShort = widths.length > 0 && lastRecord.cells.length < Math.min(...widths);
+  const otherRecords = datedRecords.filter(record => record !== lastRecord);
+const isShort = otherRecords.length > 0 && otherRecords.every(({cells}) => cells.length > lastRecord.cells.length);
   const isCutOff =
     !text.endsWith('\n') && hasDate(lastRecord, readers) && (isShort || lastRecord.hasOpenQuote);
   return {

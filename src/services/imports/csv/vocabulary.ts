@@ -207,7 +207,7 @@ export function findDirection(text: string): Direction | null {
 }
 
 const namesPending = createMatcher(
-  'pending processing authorisation authorization uncleared vorgemerkt ausstehend en_attente',
+  'pending processing authorisation authorization uncleared vorgemerkt offen ausstehend en_attente',
   'pendiente pendente reserv oczekuj blokada',
 );
 const namesCancelled = createMatcher(

@@ -4,7 +4,7 @@ import type {StatementFormat} from '../statement';
 import {UnreadableReason, UnreadableStatementError, assertFileSize} from '../statementErrors';
 
 const SAMPLE_LEAD_BYTES = 1024;
-const SAMPLE_BYTES = 8192;
+const SAMPLE_BYTES = 4096;
 const HEAD_LENGTH = 4096;
 
 /** The leading bytes, read as Latin-1, of files that users mistake for a statement export. */

@@ -1,5 +1,5 @@
 import {MAX_AMOUNT} from '../../../utils/money';
-import {memoise} from '../iteration';
+import {memoise} from '../../../utils/memoise';
 import type {DecimalSeparator} from '../statement';
 import {findCurrencyMark} from './currencies';
 

@@ -1,6 +1,7 @@
 import {IsoDate, addDays, createIsoDate, getDayNumber} from '../../../utils/dates';
 import {foldText} from '../../../utils/text';
-import {countWhere, findBest, memoise} from '../iteration';
+import {memoise} from '../../../utils/memoise';
+import {countWhere, findBest} from '../iteration';
 import type {FileDateOrder} from '../statement';
 
 /** Each month's name prefixes, without accents, in the languages that banks export. */

@@ -1,0 +1,14 @@
+/** Returns `compute` with a cache that lives as long as the returned function. */
+export function memoise<Value extends {} | null, Key = string>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return key => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}
