@@ -20,7 +20,11 @@ for (const [name, content] of Object.entries(FILES)) {
 
     await pressButton(page, 'Add');
     await pressButton(page, 'Import statement');
-    await pickFile(page, 'Choose file', {name, mimeType: 'text/plain', buffer: Buffer.from(content)});
+    await pickFile(page, 'Choose file', {
+      name,
+      mimeType: 'text/plain',
+      buffer: Buffer.from(content),
+    });
     await pressButton(page, 'Continue');
     await pressButton(page, 'Import 4 transactions');
     await expect(page.getByText('Imported 4 transactions')).toBeVisible();

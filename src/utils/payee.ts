@@ -55,22 +55,24 @@ const VOWEL = /[aeiouy]|[^ -~]/;
 interface Word {
   text: string;
   key: string;
-/** Whether it has digits that are not part of a name. */
-isReference: boolean;
+  /** Whether it has digits that are not part of a name. */
+  isReference: boolean;
 }
 
 function isBoilerplate(words: Word[], index: number): boolean {
   const key = words[index]?.key ?? '';
-  
+
   if (OPENING_WORDS.has(key) || words[index]?.isReference) {
     return true;
   }
   if (PREPOSITIONS.has(key)) {
     return index > 0;
   }
-  if (!CONTEXT_WORDS.has(key)) {return false;}
-const nextKey = words[index + 1]?.key ?? '';
-const isBeforeBoilerplate =
+  if (!CONTEXT_WORDS.has(key)) {
+    return false;
+  }
+  const nextKey = words[index + 1]?.key ?? '';
+  const isBeforeBoilerplate =
     OPENING_WORDS.has(nextKey) || PREPOSITIONS.has(nextKey) || isPhraseEnd(words, index + 1);
   return isBeforeBoilerplate || isPhraseEnd(words, index);
 }
@@ -80,10 +82,8 @@ function isPhraseEnd(words: Word[], index: number): boolean {
   return TWO_WORD_PHRASES.has(`${words[index - 1]?.key} ${words[index]?.key}`);
 }
 
-
-
 function hasDigit(word: Word | undefined): boolean {
-return word !== undefined && DIGIT.test(word.key);
+  return word !== undefined && DIGIT.test(word.key);
 }
 
 function isDatePart(words: Word[], index: number): boolean {

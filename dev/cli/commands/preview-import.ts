@@ -79,5 +79,5 @@ async function previewImport(storage: BooksStorage, request: PreviewRequest): Pr
 
 export function runCommand(): Promise<void> {
   const storage = createTemporaryStorage({getNow: () => new Date()});
-return serveRequests<PreviewRequest>(request => previewImport(storage, request));
+  return serveRequests<PreviewRequest>(request => previewImport(storage, request));
 }

@@ -59,7 +59,7 @@ export async function prepareImport(
   };
   const resolved = resolveSettings(source, context, rememberedAnswers, answers);
   await reportProgress(options, 0);
-const statement = await convertStatement(
+  const statement = await convertStatement(
     source,
     resolved.settings,
     currency,

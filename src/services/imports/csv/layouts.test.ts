@@ -23,8 +23,9 @@ const LAYOUTS = {
     'Date,Details,Amount|13/03/2027,Paper Co,-42.50|Date,Details,Amount|14/03/2027,Alder Lettings,1140|15/03/2027,Fuel Stop,-64.10',
   'a total below':
     'Date,Details,Amount|13/03/2027,Paper Co,-42.50|14/03/2027,Alder Lettings,1140|15/03/2027,Fuel Stop,-64.10|Total,,1033.40',
-  'no heading and a narrower title': 'Current account 1234;15/03/2027;1133,40|13/03/2027;CARD;Paper Co;-42,50|14/03/2027;BACS;Alder Lettings;1140,00|15/03/2027;CARD;Fuel Stop;-64,10',
-'no heading and filler columns':
+  'no heading and a narrower title':
+    'Current account 1234;15/03/2027;1133,40|13/03/2027;CARD;Paper Co;-42,50|14/03/2027;BACS;Alder Lettings;1140,00|15/03/2027;CARD;Fuel Stop;-64,10',
+  'no heading and filler columns':
     '"03/13/2027","-42.50","*","","Paper Co"|"03/14/2027","1140.00","*","1042","Alder Lettings"|"03/15/2027","-64.10","*","","Fuel Stop"',
   'no heading and an account number':
     '4500123,13/03/2027,Paper Co,-42.50|4500123,14/03/2027,Alder Lettings,1140.00|4500123,15/03/2027,Fuel Stop,-64.10',

@@ -81,7 +81,8 @@ function detectSign(
   }
   const isUnsigned = countWhere(amounts, amount => amount < 0) === 0;
   // Without headings, an empty column after the amounts is usually that of the credits.
-  const isBeforeEmptyColumn = amountColumn?.heading === '' && profile.columns[columns.amount + 1]?.kind === 'empty';
+  const isBeforeEmptyColumn =
+    amountColumn?.heading === '' && profile.columns[columns.amount + 1]?.kind === 'empty';
   const isDebitColumn = amountColumn?.role === 'debit' || isBeforeEmptyColumn;
   // One step of a balance is too little evidence against a file's own signs.
   const isSignInverted =
@@ -139,7 +140,7 @@ export function proposeCsvSettings(
   );
   const isMappingDoubtful =
     detection.isAmbiguous ||
-    (profile.dateColumn === null) ||
+    profile.dateColumn === null ||
     table.hasUnreadableText ||
     isAmountSplit(table, profile, columns.amount);
   return {

@@ -137,7 +137,9 @@ export async function readCsvTable(fileText: string, options: ProgressOptions): 
   const width = Math.max(headingCells.length, usualWidth ?? lastRecord.cells.length);
   const headings = Array.from({length: width}, (_, index) => headingCells[index] ?? '');
   const otherRecords = datedRecords.filter(record => record !== lastRecord);
-const isShort = otherRecords.length > 0 && otherRecords.every(({cells}) => cells.length > lastRecord.cells.length);
+  const isShort =
+    otherRecords.length > 0 &&
+    otherRecords.every(({cells}) => cells.length > lastRecord.cells.length);
   const isCutOff =
     !text.endsWith('\n') && hasDate(lastRecord, readers) && (isShort || lastRecord.hasOpenQuote);
   return {
