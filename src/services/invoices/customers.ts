@@ -26,6 +26,8 @@ export const customerSchema = z.object({
 export type CustomerInput = z.infer<typeof customerSchema>;
 
 export interface CustomerSummary extends Customer {
+  /** Documents of every kind and status. */
+  documentCount: number;
   invoiceCount: number;
   /** What the customer owes; negative when they are owed a refund. */
   balance: number;
@@ -37,6 +39,7 @@ const ISSUED_INVOICES = sql`${invoices} where ${invoices.customerId} = ${custome
 
 const SUMMARY_FIELDS = {
   ...getTableColumns(customers),
+  documentCount: sql<number>`(select count(*) from ${invoices} where ${invoices.customerId} = ${customers.id})`,
   invoiceCount: sql<number>`(select count(*) from ${ISSUED_INVOICES})`,
   balance: sql<number>`(select coalesce(sum(${OUTSTANDING}), 0) from ${ISSUED_INVOICES})`,
 };

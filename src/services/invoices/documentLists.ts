@@ -40,6 +40,7 @@ export interface DocumentListItem extends Pick<
 
 export interface InvoiceSummary {
   counts: Record<InvoiceTab | 'quote' | 'creditNote' | 'repeating', number>;
+  owed: number;
   notYetDue: number;
   overdue: number;
 }
@@ -144,5 +145,10 @@ export async function getInvoiceSummary(session: Session): Promise<InvoiceSummar
     sql`(select 1)`,
   );
   const {notYetDueAmount, overdueAmount, ...counts} = requireValue(row, 'The summary row');
-  return {counts, notYetDue: notYetDueAmount, overdue: overdueAmount};
+  return {
+    counts,
+    owed: notYetDueAmount + overdueAmount,
+    notYetDue: notYetDueAmount,
+    overdue: overdueAmount,
+  };
 }

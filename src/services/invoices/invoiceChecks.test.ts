@@ -77,6 +77,7 @@ describe('lists', () => {
 
     expect(await database.read(getInvoiceSummary)).toEqual({
       counts: {draft: 1, sent: 1, overdue: 1, paid: 0, quote: 1, creditNote: 0, repeating: 0},
+      owed: 10997,
       notYetDue: 5000,
       overdue: 5997,
     });

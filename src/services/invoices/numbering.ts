@@ -1,5 +1,6 @@
 // Document numbers: a prefix and a zero-padded sequence number, assigned at issue and never reused.
 import {eq, sql} from 'drizzle-orm';
+import {z} from 'zod';
 import type {Database, Session} from '../../database/database';
 import {business, invoices, usedNumbers} from '../../database/schema';
 import type {NumberedKind} from '../../types/invoices';
@@ -18,6 +19,16 @@ export type Sequences = Record<NumberedKind, Sequence>;
 export type NumberingState = {prefix: string; lastNo: number}[];
 
 export const NUMBERED_KINDS: NumberedKind[] = ['invoice', 'creditNote', 'quote'];
+
+/** Converts the typed settings of a sequence. */
+export const sequenceSchema = z.object({
+  prefix: z.string().trim().max(12, 'Use at most 12 characters.'),
+  nextNo: z
+    .string()
+    .trim()
+    .regex(/^0*[1-9]\d{0,8}$/, 'Enter a whole number from 1.')
+    .transform(Number),
+});
 
 const MIN_DIGIT_COUNT = 4;
 

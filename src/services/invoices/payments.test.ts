@@ -1,4 +1,5 @@
 import {VAT_REGISTERED_BUSINESS} from '../../../dev/demo/businessSetups';
+import {importStatement} from '../../../dev/demo/importStatement';
 import {addTestTransaction, createTestBooks} from '../../../dev/testing/testBooks';
 import {issueTestDocument, payTestInvoice} from '../../../dev/testing/testInvoices';
 import {transactions} from '../../database/schema';
@@ -96,6 +97,43 @@ describe('recordPayment', () => {
     const result = payTestInvoice(books, invoice.id, 100, '2027-02-20');
 
     await expect(result).rejects.toThrow(LockedPeriodError);
+  });
+});
+
+describe('an invoice, its payment and its bank line are one sale', () => {
+  const content = 'Date,Description,Amount\n2027-03-15,FASTER PAYMENT FROM BROOK CAFE,71.96\n';
+  const importBankLine = () => importStatement(database, {content, accountId: 1});
+
+  async function expectOneSale() {
+    expect([await getIncome('cash'), await getIncome('accrual')]).toEqual([5997, 5997]);
+    expect(await database.read(({db}) => db.select().from(transactions))).toHaveLength(1);
+    expect((await reloadInvoice()).status).toBe('paid');
+  }
+
+  test('when the payment is recorded before the import', async () => {
+    await payTestInvoice(books, invoice.id, 7196, '2027-03-12');
+
+    await importBankLine();
+
+    await expectOneSale();
+  });
+
+  test('when the import finds the payment', async () => {
+    await importBankLine();
+
+    await expectOneSale();
+  });
+
+  test('when the payment is recorded after the import', async () => {
+    await importStatement(database, {
+      content: content.replace('BROOK CAFE', 'J SMITH'),
+      accountId: 1,
+    });
+    const [deposit] = await database.read(session => listDepositCandidates(session, invoice));
+
+    await linkToInvoice(deposit, 7196);
+
+    await expectOneSale();
   });
 });
 

@@ -41,7 +41,7 @@ function listOccurrences(
   return {dates, nextDate};
 }
 
-function getOccurrenceAfter(recurrence: Recurrence, date: IsoDate): IsoDate {
+export function getOccurrenceAfter(recurrence: Recurrence, date: IsoDate): IsoDate {
   return listOccurrences(recurrence, date, date).nextDate;
 }
 

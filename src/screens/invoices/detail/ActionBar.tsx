@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {RowCard} from '../../../components/Card';
+import {Icon, IconName} from '../../../components/Icon';
+import {Touchable} from '../../../components/Touchable';
+import {useColors} from '../../../theme';
+
+export interface BarItem {
+  icon: IconName;
+  label: string;
+  isBusy?: boolean;
+  onPress: () => void;
+}
+
+/** A card of icon buttons side by side. False items are left out. */
+export function ActionBar({items}: {items: (BarItem | false)[]}): ReactNode {
+  const {accent} = useColors();
+  return (
+    <RowCard>
+      <View style={styles.bar}>
+        {items
+          .filter(item => item !== false)
+          .map(({icon, label, isBusy, onPress}) => (
+            <Touchable
+              key={label}
+              aria-label={label}
+              aria-busy={isBusy}
+              feedback="highlight"
+              onPress={() => onPress()}
+              style={styles.item}>
+              {isBusy ? (
+                <ActivityIndicator aria-label="Working" color={accent} style={styles.spinner} />
+              ) : (
+                <Icon name={icon} color="accent" />
+              )}
+              <AppText variant="chip" color="accent" align="center" style={styles.label}>
+                {label}
+              </AppText>
+            </Touchable>
+          ))}
+      </View>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row'},
+  item: {flex: 1, alignItems: 'center', gap: 4, paddingVertical: 12},
+  spinner: {height: 24},
+  label: {fontWeight: '500'},
+});
