@@ -38,11 +38,11 @@ function EntryRow({entry, sign}: {entry: LedgerEntry; sign: 1 | -1}): ReactNode 
   const navigation = useNavigation();
   const {accounts, categories} = useReferenceData();
   const {formatDate} = useFormatter();
-  const {source, sourceId, invoiceId, categoryId} = entry;
+  const {source, sourceId, invoiceId, categoryId, isUncategorised} = entry;
   const accountName = accounts.get(entry.accountId ?? 0)?.name ?? '';
   const description =
     source === 'transaction'
-      ? (categories.get(categoryId ?? 0)?.name ?? accountName)
+      ? (categories.get(categoryId ?? 0)?.name ?? (isUncategorised ? 'Needs a category' : accountName))
       : `${SOURCE_LABELS[source]} ${entry.invoiceNumber ?? ''}`.trim();
 
   function openEntry(): void {
@@ -60,7 +60,7 @@ function EntryRow({entry, sign}: {entry: LedgerEntry; sign: 1 | -1}): ReactNode 
       title={entry.name || accountName}
       subtitle={`${formatDate(entry.date)} · ${description}`}
       leading={
-        source === 'transaction' && categoryId !== null ? (
+        source === 'transaction' && (categoryId !== null || isUncategorised) ? (
           <CategoryAvatar categoryId={categoryId} />
         ) : (
           <IconAvatar

@@ -18,6 +18,7 @@ export interface LedgerEntry {
   name: string;
   normPayee: string | null;
   categoryId: number | null;
+  isUncategorised: boolean;
   accountId: number | null;
   /** The invoice or credit note that shows this entry. */
   invoiceId: number | null;
@@ -39,7 +40,8 @@ const ORDERS = {
 /** Selects one row for each record whose matching postings do not cancel each other. */
 function selectEntries(filter: PostingFilter): SQL {
   return sql`select source, source_id, date, account_id, invoice_id,
-      min(category_id) as category_id, sum(amount) as entry_amount
+      min(category_id) as category_id, sum(amount) as entry_amount,
+      max(category_id is null and ledger in ('income', 'expense')) as is_uncategorised
     from ${postings} where ${createPostingCondition(filter)}
     group by date, source_id, source having entry_amount <> 0`;
 }
@@ -62,6 +64,7 @@ export function listLedgerEntries(
       name: PARTY_NAME,
       normPayee: sql<string | null>`${transactions.normPayee}`,
       categoryId: postings.categoryId,
+      isUncategorised: sql<boolean>`json(iif(is_uncategorised, 'true', 'false'))`,
       accountId: postings.accountId,
       invoiceId: DOCUMENT_ID,
       invoiceNumber: DOCUMENT_NUMBER,
