@@ -12,6 +12,8 @@ import {PALETTE} from '../../utils/palette';
 interface FigureRowProps {
   row: ReportRow;
   isTotal: boolean;
+  /** The share that fills the whole bar. */
+  largestShare: number;
   onPress?: () => void;
 }
 
@@ -20,23 +22,22 @@ function formatShare(share: number): string {
 }
 
 /** A row of a section that has one column. */
-export function FigureRow({row, isTotal, onPress}: FigureRowProps): ReactNode {
+export function FigureRow({row, isTotal, largestShare, onPress}: FigureRowProps): ReactNode {
   const styles = useStyles();
   const {label, detail, icon, color = PALETTE.grey, share, figures} = row;
+  const barPercent = share ? 100 * Math.min(1, share / largestShare) : 0;
   return (
     <Touchable feedback="highlight" disabled={!onPress} onPress={onPress} style={styles.row}>
       {icon !== undefined && <IconAvatar icon={icon as IconName} color={color} />}
       <View style={styles.content}>
         <View style={styles.line}>
-          <AppText variant={isTotal ? 'strong' : 'label'} numberOfLines={2} style={styles.label}>
+          <AppText variant={isTotal ? 'strong' : 'label'} numberOfLines={2}>
             {label}
           </AppText>
-          {detail === undefined || share !== undefined ? null : (
-            <AppText variant="caption">{detail}</AppText>
-          )}
+          {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
           {share !== undefined && (
             <View style={styles.track}>
-              <View style={[styles.fill, {width: `${share * 100}%`, backgroundColor: color}]} />
+              <View style={[styles.fill, {width: `${barPercent}%`, backgroundColor: color}]} />
             </View>
           )}
         </View>
@@ -64,10 +65,9 @@ const useStyles = createThemedStyles(colors => ({
   // The amount moves below the label when large text leaves no room beside it.
   content: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
   line: {flexGrow: 1, flexBasis: 90},
-  label: {flexShrink: 1},
   track: {
     height: 6,
-    marginTop: 8,
+    marginTop: 6,
     borderRadius: 3,
     overflow: 'hidden',
     backgroundColor: colors.input,

@@ -42,7 +42,8 @@ function EntryRow({entry, sign}: {entry: LedgerEntry; sign: 1 | -1}): ReactNode 
   const accountName = accounts.get(entry.accountId ?? 0)?.name ?? '';
   const description =
     source === 'transaction'
-      ? (categories.get(categoryId ?? 0)?.name ?? (isUncategorised ? 'Needs a category' : accountName))
+      ? (categories.get(categoryId ?? 0)?.name ??
+        (isUncategorised ? 'Needs a category' : accountName))
       : `${SOURCE_LABELS[source]} ${entry.invoiceNumber ?? ''}`.trim();
 
   function openEntry(): void {

@@ -16,10 +16,12 @@ interface ReportListProps {
   /** Null while there are no tables to show. */
   report: Report | null;
   header: ReactElement;
+  /** A button at the end of the first table's heading. */
+  tableAction: ReactNode;
 }
 
 /** A report's tables and notes, below `header`. */
-export function ReportList({report, header}: ReportListProps): ReactNode {
+export function ReportList({report, header, tableAction}: ReportListProps): ReactNode {
   const formatter = useFormatter();
   const openFigure = useOpenFigure();
   const {width: windowWidth, fontScale} = useWindowDimensions();
@@ -40,6 +42,7 @@ export function ReportList({report, header}: ReportListProps): ReactNode {
       const isPressable = figure && (kind === 'folded' || figure.source !== null);
       return (
         <FigureRow
+          largestShare={section.rows[0]?.share ?? 1}
           row={row}
           isTotal={isTotal}
           onPress={isPressable ? () => pressFigure(row.label, figure) : undefined}
@@ -50,6 +53,7 @@ export function ReportList({report, header}: ReportListProps): ReactNode {
       <TableRow
         label={row.label}
         detail={row.detail}
+        dotColor={row.share === undefined ? undefined : row.color}
         lines={listCellLines(section, row)}
         layout={layout}
         isTotal={isTotal}
@@ -61,10 +65,15 @@ export function ReportList({report, header}: ReportListProps): ReactNode {
     );
   }
 
-  function renderItem({item}: {item: ReportItem}): ReactElement {
+  function renderItem({item, index}: {item: ReportItem; index: number}): ReactElement {
     return item.kind === 'heading' ? (
       <View style={styles.heading}>
-        <SectionHeader title={item.title} />
+        <SectionHeader title={item.title} trailing={index === 0 && tableAction} />
+        {index === 0 && report?.comparison && (
+          <AppText variant="caption" style={styles.comparison}>
+            Compared with {formatter.formatDateRange(report.comparison.range)}
+          </AppText>
+        )}
       </View>
     ) : (
       <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
@@ -106,5 +115,6 @@ export function ReportList({report, header}: ReportListProps): ReactNode {
 const styles = StyleSheet.create({
   list: {flex: 1},
   heading: {paddingTop: 8},
+  comparison: {paddingHorizontal: 4, paddingBottom: 8},
   notes: {gap: 8, paddingHorizontal: 4, paddingTop: 12},
 });

@@ -1,9 +1,10 @@
 import {ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppButton} from '../../components/AppButton';
-import {Pill, PillScroller} from '../../components/Pill';
+import {PillScroller} from '../../components/Pill';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
+import {TextButton} from '../../components/TextButton';
 import {useFormatter} from '../../context/BusinessContext';
 import {usePlatform, useToday} from '../../context/PlatformContext';
 import {useAction} from '../../context/useAction';
@@ -70,13 +71,6 @@ export function ReportScreen({route}: ScreenProps<'Report'>): ReactNode {
       <PillScroller>
         {dateComparisonUnit ? <DatePill date={date} onChange={setDate} /> : <PeriodPill />}
         {!isAccrualOnly && <BasisPill />}
-        {isComparable && (
-          <Pill
-            label="Compare"
-            isSelected={isCompareSelected}
-            onPress={() => setIsCompareSelected(!isCompareSelected)}
-          />
-        )}
       </PillScroller>
       <QueryView query={query}>
         {data =>
@@ -85,6 +79,12 @@ export function ReportScreen({route}: ScreenProps<'Report'>): ReactNode {
       </QueryView>
       {report?.hasUncategorised && <UncategorisedNotice />}
     </View>
+  );
+  const compareButton = isComparable && (
+    <TextButton
+      title={isCompareSelected ? 'Stop comparing' : 'Compare'}
+      onPress={() => setIsCompareSelected(!isCompareSelected)}
+    />
   );
   return (
     <Screen
@@ -95,7 +95,7 @@ export function ReportScreen({route}: ScreenProps<'Report'>): ReactNode {
           <ExportButton report={exportedReport} format="pdf" />
         </>
       }>
-      <ReportList report={report} header={header} />
+      <ReportList report={report} header={header} tableAction={compareButton} />
     </Screen>
   );
 }

@@ -11,8 +11,7 @@ import {sizes} from '../../theme';
 
 export interface TableCell {
   column: string;
-  /** Null where the row is not compared. */
-  figure: Figure | null;
+  figure: Figure;
   isPrevious: boolean;
 }
 
@@ -24,12 +23,14 @@ export interface TableLayout {
 interface TableRowProps {
   label: string;
   detail?: string;
+  /** The colour of the row's slice in the chart. */
+  dotColor?: string;
   /** Usually one line; a second holds the previous period. */
   lines: TableCell[][];
   layout: TableLayout;
   isTotal: boolean;
   onPressLabel?: () => void;
-  onPressCell: (cell: TableCell & {figure: Figure}) => void;
+  onPressCell: (cell: TableCell) => void;
 }
 
 function Cells({layout, children}: PropsWithChildren<{layout: TableLayout}>): ReactNode {
@@ -61,6 +62,7 @@ export function TableHeader({
 export function TableRow({
   label,
   detail,
+  dotColor,
   lines,
   layout,
   isTotal,
@@ -71,15 +73,12 @@ export function TableRow({
   const variant = isTotal ? 'strong' : 'label';
 
   function renderCell({column, figure, isPrevious}: TableCell): ReactNode {
-    const style = [styles.cell, {width: layout.cellWidth}];
-    return figure === null ? (
-      <View key={column} style={style} />
-    ) : (
+    return (
       <Touchable
         key={column}
         aria-label={`${label}, ${column}, ${formatMoney(figure.amount)}`}
         onPress={() => onPressCell({column, figure, isPrevious})}
-        style={style}>
+        style={[styles.cell, {width: layout.cellWidth}]}>
         <MoneyText
           variant={isTotal ? 'strong' : 'body'}
           color={isPrevious ? 'secondary' : 'text'}
@@ -89,34 +88,41 @@ export function TableRow({
     );
   }
 
+  function renderLine(cells: TableCell[], labelContent: ReactNode): ReactNode {
+    return (
+      <View style={[styles.row, layout.isStacked && styles.stackedRow]}>
+        <View style={layout.isStacked ? styles.stackedLabel : styles.label}>{labelContent}</View>
+        <Cells layout={layout}>{cells.map(renderCell)}</Cells>
+      </View>
+    );
+  }
+
+  const [cells = [], previousCells] = lines;
   return (
-    <View style={[styles.row, layout.isStacked && styles.stackedRow]}>
-      <View style={layout.isStacked ? styles.stackedLabel : styles.label}>
-        <AppText
-          variant={variant}
-          color={onPressLabel && 'accent'}
-          numberOfLines={2}
-          onPress={onPressLabel}>
-          {label}
-        </AppText>
-        {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
-      </View>
-      <View>
-        {lines.map((cells, index) => (
-          <View key={index}>
-            {index > 0 && (
-              <AppText
-                variant="caption"
-                align={layout.isStacked ? undefined : 'right'}
-                style={styles.lineCaption}>
-                Previous
-              </AppText>
-            )}
-            <Cells layout={layout}>{cells.map(renderCell)}</Cells>
+    <>
+      {renderLine(
+        cells,
+        <>
+          <View style={styles.title}>
+            {dotColor !== undefined && <View style={[styles.dot, {backgroundColor: dotColor}]} />}
+            <AppText
+              variant={variant}
+              color={onPressLabel && 'accent'}
+              numberOfLines={2}
+              onPress={onPressLabel}
+              style={styles.titleText}>
+              {label}
+            </AppText>
           </View>
-        ))}
-      </View>
-    </View>
+          {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
+        </>,
+      )}
+      {previousCells && (
+        <View style={styles.previousLine}>
+          {renderLine(previousCells, <AppText variant="caption">Previous</AppText>)}
+        </View>
+      )}
+    </>
   );
 }
 
@@ -130,5 +136,8 @@ const styles = StyleSheet.create({
   stackedCells: {flexWrap: 'wrap'},
   cell: {minHeight: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center'},
   headerCell: {minHeight: 36},
-  lineCaption: {marginVertical: -9},
+  previousLine: {marginTop: -12},
+  title: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  titleText: {flexShrink: 1},
+  dot: {width: 10, height: 10, borderRadius: 5},
 });

@@ -1,4 +1,5 @@
 // Flattens a report's sections into the items of one virtualised list.
+import {ZERO_FIGURE} from '../../services/reports/figures';
 import {foldRows} from '../../services/reports/foldRows';
 import type {Report, ReportRow, ReportSection} from '../../services/reports/report';
 import {sizes} from '../../theme';
@@ -35,7 +36,7 @@ export interface ListMetrics {
 export function listCellLines({columns}: ReportSection, {figures}: ReportRow): TableCell[][] {
   const cells = columns.map((column, index) => ({
     column,
-    figure: figures[index] ?? null,
+    figure: figures[index] ?? ZERO_FIGURE,
     isPrevious: false,
   }));
   if (figures[0]?.previous === undefined) {
@@ -43,7 +44,7 @@ export function listCellLines({columns}: ReportSection, {figures}: ReportRow): T
   }
   const previousCells = cells.map(({column, figure}) => ({
     column: columns.length === 1 ? 'Previous' : `Previous ${column.toLowerCase()}`,
-    figure: figure?.previous ?? null,
+    figure: figure.previous ?? ZERO_FIGURE,
     isPrevious: true,
   }));
   return columns.length === 1 ? [[...cells, ...previousCells]] : [cells, previousCells];
