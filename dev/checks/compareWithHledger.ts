@@ -20,7 +20,7 @@ import {GENERATED_RANGE, generateBooks} from '../testing/generateBooks';
 import {US_BUSINESS, createCheckBooks} from './createCheckBooks';
 
 const JOURNAL_PATH = 'books.journal';
-const ROUND_COUNT = 6;
+const ROUND_COUNT = 4;
 
 const BUSINESSES: BusinessSetup[] = [
   {...VAT_REGISTERED_BUSINESS, fiscalStartDay: 6},

@@ -58,7 +58,6 @@ const transactionPlan = fc.record({
   oppositeAmount: amount,
   direction: fc.constantFrom('in' as const, 'out' as const),
   accountIndex: index,
-  categoryIndex: index,
   taxCodeIndex: index,
 });
 
@@ -88,13 +87,13 @@ async function addPlannedTransaction(
   database: Database,
   reference: ReferenceData,
   kind: (typeof TRANSACTION_KINDS)[number],
-  plan: Sample<typeof transactionPlan>,
+  plan: Sample<typeof transactionPlan> & {categoryIndex: number},
 ): Promise<void> {
   const categoryId = pickId(reference.categories, plan.categoryIndex);
   const taxCodeId = pickTaxCodeId(reference, plan.taxCodeIndex);
   const oppositeLine = {
     amount: -plan.oppositeAmount,
-    categoryId: pickId(reference.categories, plan.categoryIndex + 7),
+    categoryId: pickId(reference.categories, plan.taxCodeIndex),
     taxCodeId: pickTaxCodeId(reference, plan.taxCodeIndex + 1),
   };
   const allocations: Record<typeof kind, Allocation> = {
@@ -217,10 +216,12 @@ export async function generateBooks(
   const reference = await database.read(loadReferenceData);
   const sampling = {seed, numRuns: roundCount, unbiased: true};
 
-  for (const [kindIndex, kind] of [...TRANSACTION_KINDS, 'category' as const].entries()) {
-    const options = {...sampling, seed: seed * 100 + kindIndex, numRuns: roundCount * 4};
-    for (const plan of fc.sample(transactionPlan, options)) {
-      await addPlannedTransaction(database, reference, kind, plan);
+  for (const [kindIndex, kind] of TRANSACTION_KINDS.entries()) {
+    // Each category gets a transaction, so that every account of the journal is in use.
+    const numRuns = kind === 'category' ? roundCount * reference.categories.size : roundCount * 3;
+    const plans = fc.sample(transactionPlan, {...sampling, seed: seed * 100 + kindIndex, numRuns});
+    for (const [categoryIndex, plan] of plans.entries()) {
+      await addPlannedTransaction(database, reference, kind, {...plan, categoryIndex});
     }
   }
   for (const [outcomeIndex, outcome] of INVOICE_OUTCOMES.entries()) {

@@ -26,7 +26,7 @@ function renderRow({label, detail, amounts, isTotal}: TableRow, formatter: Forma
     amount => html`<td class="amount">${amount !== null && formatter.formatMoney(amount)}</td>`,
   );
   return html`<tr class="${isTotal && 'total'}">
-    <td>${label} <span class="secondary">${detail}</span></td>
+    <td>${label} <span class="secondary">${detail && `· ${detail}`}</span></td>
     ${cells}
   </tr>`;
 }

@@ -37,7 +37,7 @@ async function buildPartySection(
       : {
           key: `customer ${customerId}`,
           label: name,
-          detail: 'Invoiced',
+          detail: sign === 1 ? 'Written off' : 'Invoiced',
           figures: createFigures({customerIds: [customerId]}, [party]),
         };
   });
