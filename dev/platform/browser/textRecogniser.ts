@@ -13,7 +13,7 @@ const ASSET_DIRECTORY = '/tesseract';
 const MIN_WORD_CONFIDENCE = 30;
 
 async function startWorker(): Promise<Worker> {
-  const {createWorker, OEM, PSM} = await import('tesseract.js');
+  const {createWorker, OEM, PSM}: typeof import('tesseract.js') = require('tesseract.js');
   const directory = location.origin + ASSET_DIRECTORY;
   const worker = await createWorker('eng', OEM.LSTM_ONLY, {
     workerPath: `${directory}/worker.min.js`,

@@ -53,7 +53,7 @@ function measureCloseness(
   // A bank line usually follows its receipt, so an earlier one counts as further away.
   const dayDistance = dayDifference < 0 ? -2 * dayDifference : dayDifference;
   const score =
-    (isSameAmount ? 1 : 0.5 / (1 + 10 * Math.abs(amountRatio))) +
+    (isSameAmount ? 1 : 0.6 / (1 + 4 * Math.abs(amountRatio))) +
     0.6 / (1 + dayDistance / MAX_POSTING_DELAY_DAYS) +
     (isNamed ? 0.4 : 0) -
     (transaction.direction === 'in' ? 0.5 : 0);
