@@ -34,12 +34,17 @@ async function scanReceipt(rows = PAPER_CO_ROWS) {
 }
 
 test('acceptance 6: a scanned receipt is attached to its transaction', async () => {
-  const {id} = await addTestTransaction(books, {amount: 4250, categoryId: books.categoryIds.office});
+  const {id} = await addTestTransaction(books, {
+    amount: 4250,
+    categoryId: books.categoryIds.office,
+  });
   await scanReceipt();
 
   expect(screen.getByLabelText('Total')).toHaveDisplayValue('£42.50');
   expect(screen.getByLabelText('Tax')).toHaveDisplayValue('£7.08');
-  expect(screen.getAllByRole('button', {name: /^Show \w+ on the photo, \d+% sure$/})).toHaveLength(4);
+  expect(screen.getAllByRole('button', {name: /^Show \w+ on the photo, \d+% sure$/})).toHaveLength(
+    4,
+  );
   await pressButton('Attach to transaction');
   await screen.findByText('Likely matches');
   await pressButton(/Same amount, same day/);
@@ -55,7 +60,9 @@ test('creates a transaction from a receipt', async () => {
   await pressButton('Create transaction');
   await screen.findByText('Transaction created');
 
-  expect(await selectAll(transactions)).toMatchObject([{payee: 'Paper Co', amount: 4250, taxAmount: 708}]);
+  expect(await selectAll(transactions)).toMatchObject([
+    {payee: 'Paper Co', amount: 4250, taxAmount: 708},
+  ]);
 });
 
 test('saves an uncertain field only after it is confirmed', async () => {
@@ -122,9 +129,48 @@ test('deletes a receipt from the list after confirmation', async () => {
   await renderApp(books);
   await openRoute('Receipts');
 
-  await pressButton(/Paper Co.*To match/);
+  await pressButton(/Paper Co/);
   await pressButton('Delete receipt');
   await pressButton('Delete');
 
   expect(await screen.findByText('No receipts yet')).toBeOnTheScreen();
+});
+
+describe('in the transaction editor', () => {
+  async function openEditor(addReceipt) {
+    const {id} = await addTestTransaction(books, {
+      amount: 4250,
+      categoryId: books.categoryIds.office,
+    });
+    await addReceipt?.(id);
+    await renderApp(books);
+    await openRoute('TransactionEditor', {transactionId: id});
+  }
+
+  async function waitUntilStatus(status) {
+    await waitFor(async () => expect(await selectAll(receipts)).toMatchObject([{status}]));
+  }
+
+  test('attaches a new scan on saving', async () => {
+    await openEditor();
+
+    await pressButton('Receipt, Attach a receipt');
+    await takePhoto();
+    await pressButton('Attach receipt');
+    await screen.findByRole('button', {name: /^View receipt/});
+    await pressButton('Save');
+
+    await waitUntilStatus('matched');
+  });
+
+  test('detaches a receipt without deleting it', async () => {
+    await openEditor(transactionId => addTestReceipt(books, {}, {transactionId}));
+
+    await pressButton('Receipt options');
+    await pressButton('Detach');
+    await screen.findByRole('button', {name: 'Receipt, Attach a receipt'});
+    await pressButton('Save');
+
+    await waitUntilStatus('unmatched');
+  });
 });

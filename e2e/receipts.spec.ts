@@ -13,7 +13,10 @@ test('acceptance 6: a photo is cropped, read by real OCR and attached', async ({
   await pressButton(page, 'Add');
   await pressButton(page, 'Scan receipt');
   await pressButton(page, 'Take photo');
-  await expect(page.getByRole('slider', {name: 'Left edge'})).toHaveAttribute('aria-valuenow', /^1\d$/);
+  await expect(page.getByRole('slider', {name: 'Left edge'})).toHaveAttribute(
+    'aria-valuenow',
+    /^1\d$/,
+  );
   await pressButton(page, 'Read receipt');
 
   await expect(page.getByLabel('Merchant', {exact: true})).toHaveValue('Paper Co');

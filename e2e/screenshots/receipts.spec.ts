@@ -32,7 +32,10 @@ test('scanning', async ({page}) => {
 
 test('an unreadable photo', async ({page}) => {
   await openDemoBooks(page);
-  await scanRows(page, RECEIPT_ROWS.map(() => ''));
+  await scanRows(
+    page,
+    RECEIPT_ROWS.map(() => ''),
+  );
   await pressButton(page, 'Create transaction');
   await captureScreen(page, 'receipts-review-unreadable');
 });
