@@ -143,7 +143,8 @@ describe('inbox', () => {
 
     await pressButton('See what was sorted');
 
-    expect(await screen.findByText('Office · as before')).toBeOnTheScreen();
+    await screen.findByText('1 transaction');
+    expect(await screen.findByText('Office')).toBeOnTheScreen();
   });
 });
 

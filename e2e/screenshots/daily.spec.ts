@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {openRoute, pressButton, pressTab, test} from '../preview';
+import {swipeRowLeft} from '../swipe';
 import {captureScreen, openDemoBooks} from './capture';
 
 async function chooseCategory(page: Page, option: string): Promise<void> {
@@ -18,7 +19,7 @@ test('inbox', async ({page}) => {
     .click();
   await captureScreen(page, 'inbox-category');
   await page.getByRole('heading', {name: /^Transaction$|^Filed together/}).waitFor();
-  await pressButton(page, /^\d+ \w+ \d{4}/);
+  await pressButton(page, /\d{4} · Business current/);
   await captureScreen(page, 'transaction-editor');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
@@ -31,12 +32,19 @@ test('inbox', async ({page}) => {
 
   await openRoute(page, 'AutomaticallySorted');
   await captureScreen(page, 'inbox-sorted');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Accept all');
+  await captureScreen(page, 'inbox-accepted');
 });
 
 test('transactions', async ({page}) => {
   await openDemoBooks(page);
   await pressTab(page, 'Transactions');
   await captureScreen(page, 'transactions');
+
+  await swipeRowLeft(page, page.getByText('Needs a category').first());
+  await captureScreen(page, 'transactions-swipe');
 
   await pressButton(page, 'Dates');
   await captureScreen(page, 'transactions-dates');

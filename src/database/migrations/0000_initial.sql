@@ -409,7 +409,7 @@ CREATE TABLE `transactions` (
 --> statement-breakpoint
 CREATE INDEX `transactions_date` ON `transactions` (`date`);--> statement-breakpoint
 CREATE INDEX `transactions_amount` ON `transactions` (`amount`,`date`);--> statement-breakpoint
-CREATE INDEX `transactions_unconfirmed` ON `transactions` (`norm_payee`,`direction`,`status`,`date`,`amount`) WHERE "transactions"."status" <> 'confirmed';--> statement-breakpoint
+CREATE INDEX `transactions_unconfirmed` ON `transactions` (`norm_payee`,`direction`,`status`,`date`,`amount`,`linked_amount`) WHERE "transactions"."status" <> 'confirmed';--> statement-breakpoint
 CREATE INDEX `transactions_history` ON `transactions` (`norm_payee`,`confirmed_at`,`category_id`) WHERE "transactions"."status" = 'confirmed';--> statement-breakpoint
 CREATE INDEX `transactions_import_batch` ON `transactions` (`import_batch_id`);--> statement-breakpoint
 CREATE INDEX `transactions_transfer` ON `transactions` (`transfer_id`) WHERE "transactions"."transfer_id" is not null;--> statement-breakpoint

@@ -63,7 +63,14 @@ export const transactions = sqliteTable(
     index('transactions_date').on(table.date),
     index('transactions_amount').on(table.amount, table.date),
     index('transactions_unconfirmed')
-      .on(table.normPayee, table.direction, table.status, table.date, table.amount)
+      .on(
+        table.normPayee,
+        table.direction,
+        table.status,
+        table.date,
+        table.amount,
+        table.linkedAmount,
+      )
       .where(sql`${table.status} <> 'confirmed'`),
     index('transactions_history')
       .on(table.normPayee, table.confirmedAt, table.categoryId)

@@ -14,6 +14,7 @@ import {createThemedStyles, sizes} from '../../theme';
 import {IsoDate, getMonthRange} from '../../utils/dates';
 import type {Formatter} from '../../utils/formatter';
 import {TransactionList} from './TransactionList';
+import {getSelectionColor} from './selectionColor';
 import {useSelection} from './useSelection';
 
 /** A cell is too narrow for more whole units than this. */
@@ -131,7 +132,7 @@ export function CalendarView(): ReactNode {
 const useStyles = createThemedStyles(colors => ({
   calendar: {marginTop: sizes.screenMargin, padding: 4, paddingTop: 0},
   day: {alignSelf: 'stretch', alignItems: 'center', minHeight: 52, paddingTop: 3, borderRadius: 8},
-  selectedDay: {backgroundColor: colors.accentTint},
+  selectedDay: {backgroundColor: getSelectionColor(colors)},
   amount: {fontSize: 10, lineHeight: 13, fontWeight: '500'},
   emptyDay: {paddingHorizontal: 40, paddingVertical: 16},
 }));

@@ -10,9 +10,9 @@ import {AUTO_APPLY_CONFIDENCE} from '../../services/transactions/transactionReco
 import type {Suggestion} from '../../types';
 
 const SOURCE_NAMES: Record<Suggestion['source'], string> = {
-  rule: 'Rule',
-  history: 'Your history',
-  similar: 'Similar payee',
+  rule: 'Applied by rule',
+  history: 'From your history',
+  similar: 'From a similar payee',
   localAi: 'On-device AI',
   remoteAi: 'Remote AI',
 };

@@ -12,11 +12,10 @@ import type {TransactionListItem} from '../../services/transactions/listTransact
 import {createThemedStyles} from '../../theme';
 import type {Suggestion} from '../../types';
 import {PALETTE} from '../../utils/palette';
+import {getSelectionColor} from './selectionColor';
 
-const SOURCE_CAPTIONS: Record<Suggestion['source'], string> = {
+const SOURCE_CAPTIONS: Partial<Record<Suggestion['source'], string>> = {
   rule: 'by rule',
-  history: 'as before',
-  similar: 'as before',
   localAi: 'by AI',
   remoteAi: 'by AI',
 };
@@ -112,7 +111,7 @@ export function TransactionRow({item, isSelected, ...handlers}: TransactionRowPr
 
 const useStyles = createThemedStyles(colors => ({
   row: {backgroundColor: colors.card},
-  selectedRow: {backgroundColor: colors.accentTint},
+  selectedRow: {backgroundColor: getSelectionColor(colors)},
   subtitle: {flexDirection: 'row', alignItems: 'center', gap: 4},
   caption: {flexShrink: 1},
   checkbox: {width: 38, alignItems: 'center'},

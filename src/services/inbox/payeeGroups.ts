@@ -15,6 +15,7 @@ export type PayeeGroupKey = Pick<Transaction, 'normPayee' | 'direction'>;
 
 export interface PayeeGroup extends PayeeGroupKey, Pick<Transaction, 'displayPayee' | 'date'> {
   transactionCount: number;
+  /** Without the parts that pay invoices, which need no category. */
   totalAmount: number;
   /** The suggestion of the group's latest transaction. */
   suggestion: Suggestion | null;
@@ -62,7 +63,7 @@ export async function listPayeeGroups(
       suggestion: SUGGESTION_FIELD,
     },
     sql`(select id as latest_id, max(date) as latest_date, count(*) as transaction_count,
-        sum(amount) as total_amount, count(*) over () as group_count
+        sum(amount - linked_amount) as total_amount, count(*) over () as group_count
         from ${selectOpenRows(reference, proposals)} group by norm_payee, direction
         order by transaction_count desc, latest_date desc, latest_id desc limit ${limit})
       cross join ${transactions} on ${transactions.id} = latest_id`,

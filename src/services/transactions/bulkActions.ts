@@ -16,14 +16,15 @@ import type {Change} from './undoChange';
 
 const RECORDS_PER_CHUNK = 500;
 
-async function* loadInChunks(
+async function forEachChunk(
   session: Session,
   ids: number[],
   options: ProgressOptions,
-): AsyncGenerator<TransactionRecord[]> {
+  processRecords: (records: TransactionRecord[]) => Promise<void>,
+): Promise<void> {
   for (const [index, chunk] of splitIntoChunks(ids, RECORDS_PER_CHUNK).entries()) {
     await reportProgress(options, (index * RECORDS_PER_CHUNK) / ids.length);
-    yield loadTransactions(session, chunk);
+    await processRecords(await loadTransactions(session, chunk));
   }
 }
 
@@ -48,7 +49,7 @@ export async function confirmCategories(
   options: ProgressOptions = {},
 ): Promise<Change> {
   const previousRecords: TransactionRecord[] = [];
-  for await (const records of loadInChunks(session, ids, options)) {
+  await forEachChunk(session, ids, options, async records => {
     const confirmedRecords: TransactionRecord[] = [];
     for (const record of records) {
       const categoryId = isCategorisable(reference, record) ? chooseCategoryId(record) : null;
@@ -60,7 +61,7 @@ export async function confirmCategories(
       }
     }
     await storeTransactions(session, reference, confirmedRecords);
-  }
+  });
   const normPayees = previousRecords.map(record => record.normPayee);
   const followingRecords = await recategoriseSimilarPayees(session, reference, normPayees);
   return {
@@ -110,7 +111,7 @@ export function deleteTransactions(
   return database.write(async session => {
     const reference = await loadReferenceData(session);
     const change: Change = {changedCount: 0, previousRecords: [], resolvedItemIds: []};
-    for await (const chunk of loadInChunks(session, ids, options)) {
+    await forEachChunk(session, ids, options, async chunk => {
       const records = chunk.filter(
         record => record.linkedAmount === 0 && !isDateLocked(reference.business, record.date),
       );
@@ -121,7 +122,7 @@ export function deleteTransactions(
       await removeTransactions(session, reference, deletedIds);
       change.changedCount += records.length;
       change.previousRecords.push(...records, ...otherSides);
-    }
+    });
     return change;
   });
 }

@@ -56,6 +56,9 @@ async function decideSuggestion(
   record: TransactionRecord,
   {allocation, suggestion, id}: TransactionDraft,
 ): Promise<Suggestion | null> {
+  if (record.status === 'confirmed') {
+    return record.suggestion;
+  }
   if (id !== undefined && allocation.kind !== 'automatic') {
     return suggestion;
   }

@@ -5,7 +5,6 @@ import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {CategoryAvatar} from '../../../components/Avatar';
 import {Card, RowCard} from '../../../components/Card';
-import {Chip} from '../../../components/Chip';
 import type {IconName} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {MoneyText} from '../../../components/MoneyText';
@@ -47,8 +46,8 @@ function GroupMembers({group}: {group: PayeeGroup}): ReactNode {
             {members.map(({id, date, amount, payee, accountId}) => (
               <ListRow
                 key={id}
-                title={formatDate(date)}
-                subtitle={accounts.size > 1 ? `${accounts.get(accountId)?.name} · ${payee}` : payee}
+                title={payee || 'No description'}
+                subtitle={`${formatDate(date)} · ${accounts.get(accountId)?.name}`}
                 trailing={<MoneyText amount={direction === 'in' ? amount : -amount} isSigned />}
                 hasChevron
                 onPress={() => navigation.navigate('TransactionEditor', {transactionId: id})}
@@ -112,7 +111,7 @@ export function CategoryResolver({
 
   const footer = suggestion ? (
     <>
-      <AppButton kind="secondary" title="Other category" onPress={chooseCategory} />
+      <AppButton kind="secondary" title="Change" onPress={chooseCategory} />
       <AppButton
         title="Confirm"
         isBusy={categorise.isPending}
@@ -124,23 +123,32 @@ export function CategoryResolver({
   );
   return (
     <ResolverScreen title="Check the category" footer={footer} {...props}>
-      <Card style={styles.payee}>
-        <CategoryAvatar categoryId={suggestion?.categoryId ?? null} size={52} />
-        <AppText variant="heading" align="center" style={styles.name}>
-          {item.displayPayee || 'No description'}
-        </AppText>
-        <MoneyText
-          variant="figure"
-          amount={direction === 'in' ? totalAmount : -totalAmount}
-          isSigned
-        />
-        <AppText variant="caption" align="center" style={styles.date}>
-          {transactionCount === 1
-            ? formatDate(item.date, 'full')
-            : `${transactionCount} transactions, the latest on ${formatDate(item.date)}`}
-        </AppText>
-        {suggestion && <Chip label={reference.categories.get(suggestion.categoryId)?.name ?? ''} />}
-      </Card>
+      <RowCard>
+        <View style={styles.payee}>
+          <AppText variant="heading" align="center">
+            {item.displayPayee || 'No description'}
+          </AppText>
+          <MoneyText
+            variant="figure"
+            amount={direction === 'in' ? totalAmount : -totalAmount}
+            isSigned
+          />
+          <AppText variant="caption" align="center">
+            {transactionCount === 1
+              ? formatDate(item.date, 'full')
+              : `${transactionCount} transactions, the latest on ${formatDate(item.date)}`}
+          </AppText>
+        </View>
+        {suggestion && (
+          <ListRow
+            title={reference.categories.get(suggestion.categoryId)?.name ?? ''}
+            subtitle="Suggested category"
+            leading={<CategoryAvatar categoryId={suggestion.categoryId} />}
+            hasChevron
+            onPress={chooseCategory}
+          />
+        )}
+      </RowCard>
       {suggestion ? (
         <ExplanationCard
           suggestion={suggestion}
@@ -156,8 +164,6 @@ export function CategoryResolver({
 }
 
 const styles = StyleSheet.create({
-  payee: {alignItems: 'center'},
-  name: {marginTop: 8},
-  date: {marginBottom: 8},
+  payee: {alignItems: 'center', gap: 2, paddingHorizontal: 16, paddingVertical: 20},
   commonCategories: {gap: 4, paddingBottom: 10},
 });

@@ -1,8 +1,11 @@
 import {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Animated, {FadeInRight} from 'react-native-reanimated';
 import {AppText} from '../../../components/AppText';
 import {ScrollScreen} from '../../../components/Screen';
 import {TextButton} from '../../../components/TextButton';
+
+const ITEM_ENTRY = FadeInRight.duration(180);
 
 export interface ResolverProps<Item> {
   item: Item;
@@ -32,12 +35,15 @@ export function ResolverScreen({
         </AppText>
         <TextButton title="Skip" onPress={onSkip} />
       </View>
-      {children}
+      <Animated.View entering={ITEM_ENTRY} style={styles.item}>
+        {children}
+      </Animated.View>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  item: {gap: 12},
   progress: {
     flexDirection: 'row',
     alignItems: 'center',

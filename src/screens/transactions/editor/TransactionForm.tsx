@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {RowCard} from '../../../components/Card';
 import type {BarAction} from '../../../components/Screen';
@@ -86,7 +86,7 @@ export function TransactionForm({
   const suggestion = useLiveSuggestion(editor);
   const categoryId = getShownCategoryId(reference, stored, values, suggestion);
   const isTaxable =
-    hasOneCategory && reference.categories.get(categoryId ?? 0)?.type !== 'transfer';
+    reference.taxCodes.size > 0 && reference.categories.get(categoryId ?? 0)?.type !== 'transfer';
   const isConfirming = stored !== null && stored.status !== 'confirmed' && categoryId !== null;
 
   const {remove} = useBulkActions(leave);
@@ -122,7 +122,7 @@ export function TransactionForm({
       ? [{icon: 'trash-can-outline', label: 'Delete', onPress: () => remove.run([stored.id])}]
       : [];
   const footer = !isLocked && (
-    <>
+    <View style={styles.buttons}>
       {hasOneCategory && values.displayPayee.trim() !== '' && (
         <AppButton kind="secondary" title="Make rule" onPress={makeRule} />
       )}
@@ -130,8 +130,9 @@ export function TransactionForm({
         title={isConfirming ? 'Confirm' : 'Save'}
         isBusy={save.isPending}
         onPress={form.handleSubmit(save.run)}
+        style={styles.primaryButton}
       />
-    </>
+    </View>
   );
   return (
     <FormScreen
@@ -156,7 +157,7 @@ export function TransactionForm({
           isReadOnly={isMovementFixed}
         />
         {!isWhollyLinked && <CategoryRow {...editor} categoryId={categoryId} />}
-        {isTaxable && (reference.taxCodes.size > 0 || values.taxChoice) && (
+        {hasOneCategory && (isTaxable || values.taxChoice) && (
           <TaxRows {...editor} categoryId={categoryId} />
         )}
       </RowCard>
@@ -197,5 +198,7 @@ export function TransactionForm({
 }
 
 const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', gap: 10},
+  primaryButton: {flexGrow: 1},
   note: {minHeight: 52, paddingVertical: 16, textAlignVertical: 'top'},
 });

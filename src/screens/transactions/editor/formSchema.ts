@@ -81,7 +81,8 @@ export function createFormSchema(
     if (allocation.kind === 'transfer' && allocation.accountId === accountId) {
       reportIssue(['allocation'], 'Choose two different accounts.');
     }
-    if (parseAmount('taxAmount', 'nonNegative') > grossAmount && amount > 0) {
+    const hasOwnTax = allocation.kind === 'automatic' || allocation.kind === 'category';
+    if (hasOwnTax && parseAmount('taxAmount', 'nonNegative') > grossAmount && amount > 0) {
       reportIssue(['taxAmount'], 'The tax can’t be more than the amount.');
     }
     const taxOverride = readTaxOverride(formatter, values);
