@@ -12,6 +12,7 @@ import {loadTransactionsWhere} from '../../src/services/transactions/loadTransac
 import {IsoDate, addDays, addMonths, getLocalDate, getMonthRange} from '../../src/utils/dates';
 import {parsePayee} from '../../src/utils/payee';
 import {VAT_REGISTERED_BUSINESS} from './businessSetups';
+import {addDemoInvoices} from './demoInvoices';
 import {addDemoReceipts} from './demoReceipts';
 import {addDemoReconciliation} from './demoReconciliation';
 import {DEMO_PAYEES, DemoScale, createDemoStatement} from './demoStatement';
@@ -119,6 +120,7 @@ export async function createDemoBooks(
   });
   await categoriseHistory(books, today);
   await addTypedDuplicate(books);
+  await addDemoInvoices(books, platform.clock, scale);
   await addDemoReceipts(books, platform);
   await addDemoReconciliation(books, platform.clock);
 }
