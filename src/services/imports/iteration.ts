@@ -1,4 +1,5 @@
 import {ProgressOptions, reportProgress} from '../../utils/progress';
+import {visitInTimeSlices} from '../../utils/timeSlices';
 
 const ITEMS_PER_CHUNK = 1000;
 
@@ -10,9 +11,11 @@ export async function visitWithProgress<T>(
 ): Promise<void> {
   for (let start = 0; start < items.length; start += ITEMS_PER_CHUNK) {
     await reportProgress(options, start / items.length);
-    items
-      .slice(start, start + ITEMS_PER_CHUNK)
-      .forEach((item, offset) => visit(item, start + offset));
+    let index = start;
+    // A user's rule can make one item slow, so a chunk is also sliced by time.
+    await visitInTimeSlices(items.slice(start, start + ITEMS_PER_CHUNK), item =>
+      visit(item, index++),
+    );
   }
 }
 
