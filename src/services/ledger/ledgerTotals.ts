@@ -1,5 +1,5 @@
 // Sums over the ledger. Debits are positive, so income, tax collected and equity are negative.
-import {SQL, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {selectRows} from '../../database/bulk';
 import type {Session} from '../../database/database';
 import {customers, invoices, postings, transactions} from '../../database/schema';
@@ -60,24 +60,20 @@ export function sumPostingsBy(
   );
 }
 
-const DAILY_TOTAL_FIELDS = {
-  ledger: sql<Posting['ledger']>`ledger`,
-  date: sql<IsoDate>`date`,
-  amount: sql<number>`amount`,
-};
-
-/** Follows the index, so it needs no sorting. */
-function selectDailyTotals(filter: PostingFilter): SQL {
-  return sql`(select ledger, date, ${AMOUNT_SUM} as amount from ${postings}
-    where ${createPostingCondition(filter)} group by ledger, date)`;
-}
-
-/** Returns one total for each ledger and date that has postings. */
-export function sumPostingsByDate(
+/** Returns one sum for each of `ranges`, which replace the dates of `filter`. */
+export async function sumPostingsByRange(
   session: Session,
   filter: PostingFilter,
-): Promise<{ledger: Posting['ledger']; date: IsoDate; amount: number}[]> {
-  return selectRows(session, DAILY_TOTAL_FIELDS, selectDailyTotals(filter));
+  ranges: DateRange[],
+): Promise<number[]> {
+  // Each sum scans one part of the index, which is faster than grouping and sorting the postings.
+  const condition = createPostingCondition({...filter, from: undefined, to: undefined});
+  const [json] = await session.db.get<[string]>(
+    sql`select json_group_array((select coalesce(${AMOUNT_SUM}, 0) from ${postings}
+        where ${condition} and date between period.value ->> 0 and period.value ->> 1))
+      from json_each(${JSON.stringify(ranges.map(({from, to}) => [from, to]))}) as period`,
+  );
+  return JSON.parse(json);
 }
 
 /** Returns one total for each ledger and month (YYYY-MM) that has postings. */
@@ -85,11 +81,14 @@ export function sumPostingsByMonth(
   session: Session,
   filter: PostingFilter,
 ): Promise<{ledger: Posting['ledger']; month: string; amount: number}[]> {
+  // Summing by day first follows the index, so only the daily totals are sorted into months.
+  const dailyTotals = sql`select ledger, date, ${AMOUNT_SUM} as amount from ${postings}
+    where ${createPostingCondition(filter)} group by ledger, date`;
   const month = sql<string>`substr(date, 1, 7)`;
   return selectRows(
     session,
     {ledger: sql<Posting['ledger']>`ledger`, month, amount: sql<number>`sum(amount)`},
-    sql`${selectDailyTotals(filter)} group by ${month}, ledger`,
+    sql`(${dailyTotals}) group by ${month}, ledger`,
   );
 }
 
@@ -135,15 +134,17 @@ export async function getMonthlyProfit(
   basis: Basis,
   range: DateRange,
 ): Promise<MonthProfit[]> {
-  const totals = await sumPostingsByMonth(session, {
-    basis,
-    ledgers: ['income', 'expense'],
-    ...range,
-  });
-  const amounts = new Map(totals.map(total => [total.ledger + total.month, total.amount]));
-  return listMonths(range).map(month => {
-    const income = negateAmount(amounts.get(`income${month}`) ?? 0);
-    const expenses = amounts.get(`expense${month}`) ?? 0;
+  const months = listMonths(range);
+  // As text, day 31 is an upper bound in every month.
+  const ranges = months.map((month, index) => ({
+    from: index === 0 ? range.from : `${month}-01`,
+    to: index === months.length - 1 ? range.to : `${month}-31`,
+  }));
+  const incomeSums = await sumPostingsByRange(session, {basis, ledgers: ['income']}, ranges);
+  const expenseSums = await sumPostingsByRange(session, {basis, ledgers: ['expense']}, ranges);
+  return months.map((month, index) => {
+    const income = negateAmount(incomeSums[index] ?? 0);
+    const expenses = expenseSums[index] ?? 0;
     return {month, income, expenses, profit: income - expenses};
   });
 }
@@ -175,7 +176,10 @@ export async function getAccountBalances(
 /** Returns the dates of the first and the last posting, or null when the ledger is empty. */
 export async function findLedgerRange(session: Session): Promise<DateRange | null> {
   const [from, to] = await session.db.get<[IsoDate | null, IsoDate | null]>(
-    sql`select min(${postings.date}), max(${postings.date}) from ${postings}`,
+    // The index starts with the ledger, so each ledger's ends are found without a scan.
+    sql`select min((select min(date) from ${postings} where ledger = value)),
+        max((select max(date) from ${postings} where ledger = value))
+      from json_each(${JSON.stringify(postings.ledger.enumValues)})`,
   );
   return from === null || to === null ? null : {from, to};
 }

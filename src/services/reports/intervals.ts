@@ -8,7 +8,7 @@ import {
   getFiscalYearRange,
   getMonthRange,
 } from '../../utils/dates';
-import {sumPostingsByDate} from '../ledger/ledgerTotals';
+import {sumPostingsByRange} from '../ledger/ledgerTotals';
 import type {PostingFilter} from '../ledger/postingFilter';
 import type {ReportContext} from './report';
 
@@ -76,12 +76,8 @@ export async function createIntervalChart(
   const intervals = listChartIntervals(context);
   const series = [];
   for (const {name, color, filter, sign} of seriesList) {
-    const values = intervals.map(() => 0);
-    for (const {date, amount} of await sumPostingsByDate(context.session, filter)) {
-      const index = intervals.findIndex(interval => date <= interval.to);
-      values[index] = (values[index] ?? 0) + sign * amount;
-    }
-    series.push({name, color, values});
+    const sums = await sumPostingsByRange(context.session, filter, intervals);
+    series.push({name, color, values: sums.map(sum => sign * sum + 0)});
   }
   return {kind: 'bars', labels: intervals.map(interval => interval.label), series};
 }

@@ -1,7 +1,7 @@
 import {CHART_COLORS} from '../../utils/chartColors';
-import {groupBy, sumBy} from '../../utils/collections';
+import {sumBy} from '../../utils/collections';
 import type {DateRange} from '../../utils/dates';
-import {sumPostingsByMonth} from '../ledger/ledgerTotals';
+import {sumPostingsByRange} from '../ledger/ledgerTotals';
 import {createFigure, createTotalRow} from './figures';
 import {listMonthIntervals} from './intervals';
 import type {Figure, ReportContent, ReportContext} from './report';
@@ -14,33 +14,39 @@ const SERIES = [
 
 export async function buildMonthlyTrends(context: ReportContext): Promise<ReportContent> {
   const {session, formatter, basis, range} = context;
-  const totals = await sumPostingsByMonth(session, {
-    basis,
-    ledgers: ['income', 'expense'],
-    ...range,
-  });
-  const totalsByMonth = groupBy(totals, total => total.month);
+  const intervals = listMonthIntervals(context);
+  const incomeSums = await sumPostingsByRange(session, {basis, ledgers: ['income']}, intervals);
+  const expenseSums = await sumPostingsByRange(session, {basis, ledgers: ['expense']}, intervals);
 
-  function createFigures({from, to}: DateRange, rangeTotals = totals): [Figure, Figure, Figure] {
-    const income = sumBy(rangeTotals, total => (total.ledger === 'income' ? total.amount : 0));
-    const expenses = sumBy(rangeTotals, total => (total.ledger === 'expense' ? total.amount : 0));
+  function createFigures(
+    {from, to}: DateRange,
+    incomeSum: number,
+    expenseSum: number,
+  ): [Figure, Figure, Figure] {
     return [
-      createFigure({basis, ledgers: ['income'], from, to}, -1, income),
-      createFigure({basis, ledgers: ['expense'], from, to}, 1, expenses),
-      createFigure({basis, ledgers: ['income', 'expense'], from, to}, -1, income + expenses),
+      createFigure({basis, ledgers: ['income'], from, to}, -1, incomeSum),
+      createFigure({basis, ledgers: ['expense'], from, to}, 1, expenseSum),
+      createFigure({basis, ledgers: ['income', 'expense'], from, to}, -1, incomeSum + expenseSum),
     ];
   }
 
-  // A month that has not started would draw as a fall to zero.
-  const months = listMonthIntervals(context).filter(
-    ({from}) => from <= session.today || totalsByMonth.has(from.slice(0, 7)),
-  );
+  const months = intervals
+    .map((interval, index) => {
+      const figures = createFigures(interval, incomeSums[index] ?? 0, expenseSums[index] ?? 0);
+      return {...interval, figures, hasAmounts: figures.some(figure => figure.amount !== 0)};
+    })
+    // A month that has not started would draw as a fall to zero.
+    .filter(month => month.from <= session.today || month.hasAmounts);
   const rows = months.map(month => ({
     key: month.from,
     label: formatter.formatDateRange(month),
-    figures: createFigures(month, totalsByMonth.get(month.from.slice(0, 7)) ?? []),
+    figures: month.figures,
   }));
-  const [income, expenses, profit] = createFigures(range);
+  const [income, expenses, profit] = createFigures(
+    range,
+    sumBy(incomeSums, Number),
+    sumBy(expenseSums, Number),
+  );
   return {
     headline: {label: 'Profit', figure: profit},
     chart: {
@@ -65,7 +71,7 @@ export async function buildMonthlyTrends(context: ReportContext): Promise<Report
         isTotalOnlyCompared: true,
       },
     ],
-    isEmpty: totals.length === 0,
+    isEmpty: !months.some(month => month.hasAmounts),
     hasUncategorised: false,
   };
 }
