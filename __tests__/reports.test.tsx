@@ -73,12 +73,17 @@ test('a figure lists its entries, and an entry opens its transaction', async () 
   });
 });
 
-test('an ageing bucket lists its invoices', async () => {
-  await openReport('receivablesAgeing');
-
+test('an ageing bucket lists its invoices, and each opens', async () => {
+  const {books} = await openReport('receivablesAgeing');
   await pressButton(/Not yet due/);
+  await screen.findByText('1 invoice · Still to pay at 15 Mar 2027');
 
-  expect(await screen.findByText('1 invoice · Still to pay at 15 Mar 2027')).toBeOnTheScreen();
+  await pressButton(/Brook Café/);
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'InvoiceDetail',
+    params: {invoiceId: books.invoice.id},
+  });
 });
 
 test('the tax summary shows the disclaimer', async () => {

@@ -12,6 +12,7 @@ export type ChartOption = ComposeOption<
 const ANIMATION_MS = 400;
 const BAR_RADIUS = 3;
 const MAX_POINTS_WITH_SYMBOLS = 13;
+const MAX_LABELS_WITHOUT_GAPS = 6;
 const SCALES = [
   {factor: 1e9, suffix: 'bn'},
   {factor: 1e6, suffix: 'm'},
@@ -68,7 +69,11 @@ function createSeriesOption(
       data: data.labels,
       axisLine: {show: false},
       axisTick: {show: false},
-      axisLabel: {...labelStyle, hideOverlap: true},
+      axisLabel: {
+        ...labelStyle,
+        hideOverlap: true,
+        interval: data.labels.length <= MAX_LABELS_WITHOUT_GAPS ? 0 : 'auto',
+      },
     },
     yAxis: {
       type: 'value',

@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   // The amount moves below the label when large text leaves no room beside it.
   content: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
-  line: {flexGrow: 1, flexBasis: 90},
+  line: {flexGrow: 1, flexBasis: 76},
   track: {
     height: 6,
     marginTop: 6,

@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     minHeight: 44,
+    paddingVertical: 6,
     marginHorizontal: -sizes.cardPadding,
     paddingHorizontal: sizes.cardPadding,
   },

@@ -17,7 +17,10 @@ export interface TableCell {
 
 export interface TableLayout {
   cellWidth: number;
+  /** Whether the cells are below the label. */
   isStacked: boolean;
+  /** Whether each cell has a line of its own, and names its column in place of a header. */
+  isList: boolean;
 }
 
 interface TableRowProps {
@@ -78,7 +81,12 @@ export function TableRow({
         key={column}
         aria-label={`${label}, ${column}, ${formatMoney(figure.amount)}`}
         onPress={() => onPressCell({column, figure, isPrevious})}
-        style={[styles.cell, {width: layout.cellWidth}]}>
+        style={[styles.cell, layout.isList && styles.listCell, {width: layout.cellWidth}]}>
+        {layout.isList && (
+          <AppText variant="caption" style={styles.titleText}>
+            {column}
+          </AppText>
+        )}
         <MoneyText
           variant={isTotal ? 'strong' : 'body'}
           color={isPrevious ? 'secondary' : 'text'}
@@ -119,7 +127,10 @@ export function TableRow({
       )}
       {previousCells && (
         <View style={styles.previousLine}>
-          {renderLine(previousCells, <AppText variant="caption">Previous</AppText>)}
+          {renderLine(
+            previousCells,
+            !layout.isList && <AppText variant="caption">Previous</AppText>,
+          )}
         </View>
       )}
     </>
@@ -135,6 +146,7 @@ const styles = StyleSheet.create({
   cells: {flexDirection: 'row', justifyContent: 'flex-end'},
   stackedCells: {flexWrap: 'wrap'},
   cell: {minHeight: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center'},
+  listCell: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8},
   headerCell: {minHeight: 36},
   previousLine: {marginTop: -12},
   title: {flexDirection: 'row', alignItems: 'center', gap: 8},

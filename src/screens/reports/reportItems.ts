@@ -10,6 +10,8 @@ const CHARACTER_WIDTH = 8.8;
 const CELL_GAP = 10;
 const MIN_CELL_LENGTH = 8;
 const MIN_LABEL_WIDTH = 104;
+/** MoneyText shrinks an amount to fit, so cells can be this much narrower than their estimate. */
+const MAX_CELL_COMPRESSION = 1.2;
 
 export interface RowItem {
   kind: 'row' | 'folded' | 'total';
@@ -65,9 +67,9 @@ function calculateLayout(
   const minCellWidth = length * CHARACTER_WIDTH * metrics.fontScale + CELL_GAP;
   const rowWidth = metrics.width - 2 * (sizes.screenMargin + sizes.cardPadding);
   const isStacked = columnCount * minCellWidth + MIN_LABEL_WIDTH * metrics.fontScale > rowWidth;
-  // MoneyText shrinks an amount slightly, so stacked cells wrap only when they are far too narrow.
-  const cellsPerLine = columnCount * minCellWidth > rowWidth * 1.25 ? 1 : columnCount;
-  return {isStacked, cellWidth: Math.floor(isStacked ? rowWidth / cellsPerLine : minCellWidth)};
+  const isList = columnCount * minCellWidth > rowWidth * MAX_CELL_COMPRESSION;
+  const stackedWidth = isList ? rowWidth : rowWidth / columnCount;
+  return {isStacked, isList, cellWidth: Math.floor(isStacked ? stackedWidth : minCellWidth)};
 }
 
 function listSectionItems(
@@ -93,9 +95,10 @@ function listSectionItems(
           metrics,
         )
       : null;
+  const hasHeader = layout !== null && !layout.isList;
   return [
     {kind: 'heading', key: title, title},
-    ...(layout
+    ...(hasHeader
       ? [
           {
             kind: 'columns' as const,
@@ -112,7 +115,7 @@ function listSectionItems(
       key: `${title} ${entry.kind} ${entry.row.key}`,
       section,
       layout,
-      isFirst: index === 0 && layout === null,
+      isFirst: index === 0 && !hasHeader,
       isLast: index === entries.length - 1,
     })),
   ];
