@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {completeFirstRun} from '../firstRun';
 import {openRoute, pressButton, pressTab, test} from '../preview';
 import {swipeRowLeft} from '../swipe';
 import {captureScreen, openDemoBooks} from './capture';
@@ -43,7 +44,7 @@ test('transactions', async ({page}) => {
   await pressTab(page, 'Transactions');
   await captureScreen(page, 'transactions');
 
-  await swipeRowLeft(page, page.getByText('Needs a category').first());
+  await swipeRowLeft(page, page.getByText('Needs a category', {exact: true}).first());
   await captureScreen(page, 'transactions-swipe');
 
   await pressButton(page, 'Dates');
@@ -84,4 +85,34 @@ test('new transaction', async ({page}) => {
   await page.getByLabel('Amount of part 1').fill('40');
   await page.getByRole('button', {name: 'Add a part'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'transaction-split');
+});
+
+test('invoice payment', async ({page}) => {
+  await openDemoBooks(page);
+  await pressTab(page, 'Transactions');
+  await pressButton(page, 'Category');
+  await pressButton(page, 'Sales');
+  await page
+    .getByText(/Sales · INV-/)
+    .first()
+    .click();
+  await captureScreen(page, 'transaction-invoice-payment');
+});
+
+test('new books', async ({page}) => {
+  await completeFirstRun(page);
+  await captureScreen(page, 'inbox-empty');
+  await pressTab(page, 'Transactions');
+  await captureScreen(page, 'transactions-empty');
+
+  await page.evaluate('window.preview.platform.localModel.classify = async () => null');
+  await pressButton(page, 'Add one by hand');
+  await page.getByLabel('Amount', {exact: true}).fill('25');
+  await page.getByLabel('Payee', {exact: true}).fill('Zorba');
+  await pressButton(page, 'Save');
+  await pressTab(page, 'Inbox');
+  await pressButton(page, /^Zorba/);
+  await captureScreen(page, 'inbox-no-suggestion');
+  await pressButton(page, 'Contractors');
+  await captureScreen(page, 'inbox-done');
 });

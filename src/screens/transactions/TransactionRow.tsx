@@ -81,7 +81,7 @@ export function TransactionRow({item, isSelected, ...handlers}: TransactionRowPr
   ];
   const subtitle = (
     <View style={styles.subtitle}>
-      <AppText variant="caption" numberOfLines={1} style={styles.caption}>
+      <AppText variant="caption" numberOfLines={2} style={styles.caption}>
         {captions.filter(Boolean).join(' · ')}
       </AppText>
       {item.receiptId !== null && (

@@ -65,7 +65,7 @@ export function TransactionPair({records}: {records: TransactionRecord[]}): Reac
             label={isBankLine ? 'From the bank' : 'Added by you'}
             tone={isBankLine ? 'accent' : 'neutral'}
           />
-          <MoneyText variant="heading" amount={direction === 'in' ? amount : -amount} isSigned />
+          <MoneyText numberOfLines={2} amount={direction === 'in' ? amount : -amount} isSigned />
         </View>
       ))}
       {Object.entries(fields)

@@ -1,4 +1,4 @@
-import {ReactNode} from 'react';
+import {ReactNode, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -23,7 +23,12 @@ export function AmountHeader({
   const formatter = useFormatter();
   const {field: direction} = useController({control: form.control, name: 'direction'});
   const {field, fieldState} = useController({control: form.control, name: 'amount'});
+  const [isFocused, setIsFocused] = useState(false);
   const placeholder = formatter.formatAmountInput(0);
+  const amount = readAmount(formatter, field.value);
+  // Thousands separators would move under the cursor, so they show only once typing has ended.
+  const text =
+    isFocused || amount === 0 ? field.value : formatter.formatMoney(amount, {hideSymbol: true});
 
   if (isReadOnly) {
     return (
@@ -31,7 +36,7 @@ export function AmountHeader({
         <AppText variant="section" color="secondary">
           {DIRECTIONS.find(({value}) => value === direction.value)?.label}
         </AppText>
-        <MoneyText variant="figure" amount={readAmount(formatter, field.value)} />
+        <MoneyText variant="figure" amount={amount} />
       </View>
     );
   }
@@ -55,15 +60,17 @@ export function AmountHeader({
         <View style={styles.inputFrame}>
           {/* An input has no width of its own, so an invisible copy of its text sizes the frame. */}
           <AppText aria-hidden variant="figure" numberOfLines={1} style={styles.sizer}>
-            {field.value || placeholder}
+            {text || placeholder}
           </AppText>
           <AppTextInput
             ref={field.ref}
             aria-label="Amount"
-            value={field.value}
+            value={text}
             placeholder={placeholder}
             onChangeText={field.onChange}
-            onBlur={field.onBlur}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            selectTextOnFocus
             onSubmitEditing={() => form.setFocus('displayPayee')}
             autoFocus={stored === null}
             keyboardType="decimal-pad"
