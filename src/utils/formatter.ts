@@ -1,4 +1,5 @@
 import {DateRange, IsoDate, getMonthRange} from './dates';
+import {memoise} from './memoise';
 import {
   MAX_AMOUNT,
   convertRateToPercent,
@@ -57,15 +58,6 @@ export interface Formatter {
   formatRate(ratePermille: string): string;
   formatDate(date: IsoDate, style?: DateStyle): string;
   formatDateRange(range: DateRange): string;
-}
-
-function memoise<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return key => {
-    const value = cache.get(key) ?? createValue(key);
-    cache.set(key, value);
-    return value;
-  };
 }
 
 /**

@@ -30,7 +30,7 @@ export function ReconciliationHistory({
         {reconciliations.map(({id, accountId, date, balance, difference}) => (
           <ListRow
             key={id}
-            title={formatDate(date, 'long')}
+            title={formatDate(date)}
             subtitle={
               difference === 0 ? 'Agreed' : `Now out by ${formatMoney(Math.abs(difference))}`
             }

@@ -8,7 +8,6 @@ import {AppButton} from '../../components/AppButton';
 import {RowCard} from '../../components/Card';
 import {useConfirmation} from '../../components/ConfirmDialog';
 import {createAmountSchema} from '../../components/forms/amountSchema';
-import {ValueRow} from '../../components/forms/FieldRow';
 import {AmountField, DateField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {PillField} from '../../components/forms/PillField';
@@ -63,7 +62,6 @@ function StatementForm({accountId, proposal, reconciliationId}: StatementFormPro
   const {control, setValue} = useForm({
     mode: 'onChange',
     values: {date: proposal.date, ...formatBalanceInput(formatter, account.type, proposal.balance)},
-    resetOptions: {keepDirtyValues: true},
     resolver: zodResolver(
       z.object({
         date: z.string().refine(value => value <= today, 'Choose a day that is not in the future.'),
@@ -181,22 +179,24 @@ function StatementForm({accountId, proposal, reconciliationId}: StatementFormPro
           onPress={() => agreedStatement && agree.run(agreedStatement)}
         />
       }>
-      <RowCard>
-        <ValueRow label="Account" value={account.name} />
-        <DateField control={control} name="date" label="Statement date" />
-        <AmountField
-          control={control}
-          name="amount"
-          label="Closing balance"
-          hint={isImportedBalance ? `From ${proposal.fileName}` : undefined}
-        />
-        <PillField
-          control={control}
-          name="isOwed"
-          label="Side of the balance"
-          options={listSignOptions(account.type)}
-        />
-      </RowCard>
+      <View>
+        <SectionHeader title={account.name} />
+        <RowCard>
+          <DateField control={control} name="date" label="Statement date" />
+          <AmountField
+            control={control}
+            name="amount"
+            label="Closing balance"
+            hint={isImportedBalance ? `From ${proposal.fileName}` : undefined}
+          />
+          <PillField
+            control={control}
+            name="isOwed"
+            label="Side of the balance"
+            options={listSignOptions(account.type)}
+          />
+        </RowCard>
+      </View>
       <QueryView query={query}>{renderComparison}</QueryView>
     </FormScreen>
   );

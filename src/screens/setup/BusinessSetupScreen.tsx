@@ -15,18 +15,12 @@ import {useDatabase} from '../../context/BooksContext';
 import {useFormatter} from '../../context/BusinessContext';
 import {usePlatform} from '../../context/PlatformContext';
 import {useAction} from '../../context/useAction';
-import {formatDocumentNumber} from '../../services/invoices/numbering';
+import {formatDocumentNumber, sequenceSchema} from '../../services/invoices/numbering';
 import {findCountryCurrency} from '../../services/setup/countries';
 import {getTaxName, proposeFiscalYearStart} from '../../services/setup/countryDefaults';
 import {BusinessSetup, createBusiness} from '../../services/setup/createBusiness';
 import {BusinessBasicsCard} from './BusinessBasicsCard';
-import {
-  SetupValues,
-  createSetupSchema,
-  numberingSchema,
-  proposeSetupValues,
-  proposeTaxRates,
-} from './setupForm';
+import {SetupValues, createSetupSchema, proposeSetupValues, proposeTaxRates} from './setupForm';
 
 interface CardProps {
   control: Control<SetupValues, unknown, BusinessSetup>;
@@ -82,13 +76,9 @@ function TaxCard({control}: CardProps): ReactNode {
 }
 
 function NumberingCard({control}: CardProps): ReactNode {
-  const [invoicePrefix, nextInvoiceNo] = useWatch({
-    control,
-    name: ['invoicePrefix', 'nextInvoiceNo'],
-  });
-  const {data} = numberingSchema.safeParse({invoicePrefix, nextInvoiceNo});
-  const firstNumber =
-    data && formatDocumentNumber({prefix: data.invoicePrefix, nextNo: data.nextInvoiceNo});
+  const [prefix, nextNo] = useWatch({control, name: ['invoicePrefix', 'nextInvoiceNo']});
+  const sequence = sequenceSchema.safeParse({prefix, nextNo}).data;
+  const firstNumber = sequence && formatDocumentNumber(sequence);
   return (
     <RowCard>
       <TextField

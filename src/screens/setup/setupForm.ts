@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {DeviceLocale} from '../../platform/locale';
+import {sequenceSchema} from '../../services/invoices/numbering';
 import {businessBasicsSchema} from '../../services/settings/businessDetails';
 import {RATE_MESSAGE, isChargeableRate} from '../../services/settings/taxCodes';
 import {
@@ -13,17 +14,9 @@ import type {Formatter} from '../../utils/formatter';
 import {convertRateToPercent} from '../../utils/money';
 import {parsePercentInput} from '../settings/taxCodes/percentInput';
 
-export const numberingSchema = z.object({
-  invoicePrefix: z.string().trim().max(12, 'Use at most 12 characters.'),
-  nextInvoiceNo: z
-    .string()
-    .trim()
-    .regex(/^0*[1-9]\d{0,8}$/, 'Enter a whole number from 1.')
-    .transform(Number),
-});
-
 const fieldsSchema = businessBasicsSchema.extend({
-  ...numberingSchema.shape,
+  invoicePrefix: sequenceSchema.shape.prefix,
+  nextInvoiceNo: sequenceSchema.shape.nextNo,
   taxRates: z.array(z.object({percent: z.string()})),
 });
 

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {IconAvatar} from '../../../components/Avatar';
 import {RowCard} from '../../../components/Card';
 import {Icon, IconName} from '../../../components/Icon';
@@ -21,6 +21,9 @@ const ICONS: IconName[] = [
   'heart-outline',
 ];
 
+/** The narrowest window that has room for seven touch targets in a row. */
+const SEVEN_COLUMN_WIDTH = 376;
+
 interface CategoryStyleCardProps {
   icon: string;
   color: string;
@@ -34,6 +37,8 @@ export function CategoryStyleCard({
   onChangeIcon,
   onChangeColor,
 }: CategoryStyleCardProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < SEVEN_COLUMN_WIDTH;
+  const cellStyle = [styles.cell, isNarrow && styles.wideCell];
   return (
     <RowCard>
       <View role="radiogroup" aria-label="Colour" style={styles.grid}>
@@ -44,7 +49,7 @@ export function CategoryStyleCard({
             aria-label={name}
             aria-checked={value === color}
             onPress={() => onChangeColor(value)}
-            style={styles.cell}>
+            style={cellStyle}>
             <View style={[styles.swatch, {backgroundColor: value}]}>
               {value === color && <Icon name="check" size={20} color="onPrimary" />}
             </View>
@@ -59,7 +64,7 @@ export function CategoryStyleCard({
             aria-label={name.replace('-outline', '').replaceAll('-', ' ')}
             aria-checked={name === icon}
             onPress={() => onChangeIcon(name)}
-            style={styles.cell}>
+            style={cellStyle}>
             {name === icon ? (
               <View style={[styles.ring, {borderColor: color}]}>
                 <IconAvatar icon={name} color={color} size={40} />
@@ -78,11 +83,11 @@ const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', padding: 8},
   cell: {
     width: '14.28%',
-    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  wideCell: {width: '20%'},
   swatch: {width: 32, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center'},
   ring: {borderWidth: 2, borderRadius: 22},
 });
