@@ -13,7 +13,7 @@ const ROWS: FileRow[] = [
   [`${TODAY.slice(0, 4)}-02-31`, 'POS 4921 HARBOUR PARKING', 0],
   [addDays(TODAY, -2), 'NORTHGATE TRADE COUNTER 1042', -9115],
   [addDays(TODAY, -1), 'CARD PAYMENT TO PAPER CO', -3780],
-  [TODAY, 'FASTER PAYMENT FROM ALDER LETTINGS REF KITCHEN', 98000],
+  [TODAY, 'FASTER PAYMENT FROM ALDER LETTINGS INV-0046', 36_000],
 ];
 
 function writeBalanceCsv(rows: FileRow[]): string {
@@ -74,9 +74,13 @@ test('import', async ({page}) => {
   await pressButton(page, 'Continue');
   await captureWithText(page, 'Earlier balance', 'opening-balance');
 
+  // The demo books hold a part payment of this amount, typed 13 days ago.
+  await openStatement(page, writeBalanceCsv([[addDays(TODAY, -12), 'COUNTER CREDIT', 30_000]]));
+  await captureWithText(page, 'Is this the same money?', 'typed-payment');
+
   await openStatement(page, writeBalanceCsv(ROWS));
   await captureWithText(page, 'Review import', 'review');
-  await pressButton(page, /^The Lantern/);
+  await pressButton(page, /^Alder Lettings/);
   await captureWithText(page, 'Bank’s text', 'row');
   await pressButton(page, 'Close');
   await pressButton(page, 'Columns');
@@ -91,5 +95,10 @@ test('import', async ({page}) => {
     .getByRole('button', {name: /^Undo import of/})
     .first()
     .click();
+  await captureWithText(page, /^This import holds/, 'conflicts');
+  await pressButton(page, /^Remove payment from/);
+  await pressButton(page, 'Remove payment');
+  await captureWithText(page, 'No payments in the way', 'no-conflicts');
+  await pressButton(page, 'Undo import');
   await captureWithText(page, 'Undo this import?', 'undo');
 });

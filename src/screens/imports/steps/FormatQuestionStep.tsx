@@ -8,7 +8,7 @@ import {ScrollScreen} from '../../../components/Screen';
 import {useFormatter} from '../../../context/BusinessContext';
 import type {PreparedImport} from '../../../services/imports/prepareImport';
 import type {ImportAnswers, StatementSource} from '../../../services/imports/readStatement';
-import type {FileDateOrder, ParseSettings} from '../../../services/imports/statement';
+import type {FileDateOrder, ParseSettings, StatementRow} from '../../../services/imports/statement';
 import {sizes} from '../../../theme/tokens';
 import {parsePayee} from '../../../utils/payee';
 import {RadioRow} from './RadioRow';
@@ -61,6 +61,15 @@ function listOptions(question: keyof typeof QUESTIONS, settings: ParseSettings):
   }));
 }
 
+/** A date whose day equals its month looks the same in both orders, so other rows come first. */
+function selectExamples(rows: StatementRow[]): StatementRow[] {
+  const isSymmetric = ({date}: StatementRow): boolean => date.slice(5, 7) === date.slice(8);
+  return [...rows.filter(row => !isSymmetric(row)), ...rows.filter(isSymmetric)].slice(
+    0,
+    SAMPLE_ROW_COUNT,
+  );
+}
+
 function SampleRows({
   source,
   settings,
@@ -69,7 +78,8 @@ function SampleRows({
   settings: ParseSettings;
 }): ReactNode {
   const {formatDate} = useFormatter();
-  const rows = useSampleStatement(source, settings)?.rows.slice(0, SAMPLE_ROW_COUNT);
+  const sample = useSampleStatement(source, settings);
+  const rows = sample && selectExamples(sample.rows);
   return (
     <View style={styles.samples}>
       {rows?.length === 0 && <AppText variant="caption">No row can be read this way.</AppText>}
