@@ -9,4 +9,5 @@ export async function swipeRowLeft(page: Page, content: Locator): Promise<void> 
   await page.mouse.down();
   await page.mouse.move(60, y + height / 2, {steps: 8});
   await page.mouse.up();
+  await page.getByRole('button', {name: 'Edit', exact: true}).waitFor();
 }

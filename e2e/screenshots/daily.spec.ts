@@ -46,6 +46,7 @@ test('transactions', async ({page}) => {
 
   await swipeRowLeft(page, page.getByText('Needs a category', {exact: true}).first());
   await captureScreen(page, 'transactions-swipe');
+  await pressButton(page, 'Hide actions');
 
   await pressButton(page, 'Dates');
   await captureScreen(page, 'transactions-dates');

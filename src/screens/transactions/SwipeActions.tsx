@@ -25,12 +25,13 @@ interface SwipeActionsProps extends PropsWithChildren {
   openRowRef: OpenRowRef;
 }
 
-/** A row that slides left to show its actions. */
+/** A row that slides left to show its actions. While they show, a tap on the row only closes it. */
 export function SwipeActions({rowId, actions, openRowRef, children}: SwipeActionsProps): ReactNode {
   const colors = useColors();
   const rowRef = useRef<SwipeRow<unknown>>(null);
   // The buttons exist only during a swipe, which keeps them from screen readers and scrolling cheap.
   const [swipedRowId, setSwipedRowId] = useState<number | null>(null);
+  const isSwiped = swipedRowId === rowId;
   const openOffset = -ACTION_WIDTH * actions.length;
 
   useEffect(() => {
@@ -61,7 +62,7 @@ export function SwipeActions({rowId, actions, openRowRef, children}: SwipeAction
       swipeGestureBegan={beginSwipe}
       onRowDidClose={() => setSwipedRowId(null)}>
       <View style={styles.actions}>
-        {swipedRowId === rowId &&
+        {isSwiped &&
           actions.map(({title, icon, fill, onPress}) => (
             <Touchable
               key={title}
@@ -77,7 +78,16 @@ export function SwipeActions({rowId, actions, openRowRef, children}: SwipeAction
             </Touchable>
           ))}
       </View>
-      <View>{children}</View>
+      <View>
+        {children}
+        {isSwiped && (
+          <Touchable
+            aria-label="Hide actions"
+            onPress={() => rowRef.current?.closeRow()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
     </SwipeRow>
   );
 }

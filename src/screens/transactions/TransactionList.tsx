@@ -61,7 +61,7 @@ export function TransactionList(props: TransactionListProps): ReactNode {
   const {filter, selection, header, emptyState, showsInAndOut} = props;
   const navigation = useNavigation();
   const {business} = useReferenceData();
-  const query = useTransactionEntries(filter);
+  const {query, requestNextPage} = useTransactionEntries(filter);
   const {remove} = useBulkActions();
   const listRef = useRef<FlashListRef<ListEntry>>(null);
   const openRowRef: OpenRowRef = useRef(null);
@@ -104,12 +104,6 @@ export function TransactionList(props: TransactionListProps): ReactNode {
     );
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <>
       <FlashList
@@ -118,7 +112,7 @@ export function TransactionList(props: TransactionListProps): ReactNode {
         renderItem={renderEntry}
         keyExtractor={entry => entry.key}
         getItemType={entry => entry.type}
-        onEndReached={loadNextPage}
+        onEndReached={requestNextPage}
         onEndReachedThreshold={2}
         onScrollBeginDrag={() => openRowRef.current?.closeRow()}
         // A new transaction at the top is to be seen, not scrolled past.

@@ -5,6 +5,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
 } from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
 import {useDatabase} from '../../context/BooksContext';
 import {
   DayTotals,
@@ -40,11 +41,12 @@ function createEntries({pages}: InfiniteData<TransactionPage>): ListEntry[] {
 }
 
 /** Pages through the transactions that match `filter`, as day headings and their rows. */
-export function useTransactionEntries(
-  filter: TransactionFilter,
-): UseInfiniteQueryResult<ListEntry[]> {
+export function useTransactionEntries(filter: TransactionFilter): {
+  query: UseInfiniteQueryResult<ListEntry[]>;
+  requestNextPage: () => void;
+} {
   const database = useDatabase();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['transactionPages', filter],
     queryFn: ({pageParam}) =>
       database.read(session => listTransactions(session, filter, pageParam)),
@@ -54,4 +56,18 @@ export function useTransactionEntries(
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
+
+  // The list reports its end only once, so a request that arrives during a fetch waits for it.
+  const [isNextPageRequested, setIsNextPageRequested] = useState(false);
+  const {isFetching, hasNextPage, fetchNextPage} = query;
+  useEffect(() => {
+    if (isNextPageRequested && !isFetching) {
+      setIsNextPageRequested(false);
+      if (hasNextPage) {
+        fetchNextPage();
+      }
+    }
+  }, [isNextPageRequested, isFetching, hasNextPage, fetchNextPage]);
+
+  return {query, requestNextPage: () => setIsNextPageRequested(true)};
 }

@@ -36,6 +36,8 @@ import {createFormSchema} from './formSchema';
 import {FormOutput, FormValues, createFormValues, setField} from './formValues';
 import {useLiveSuggestion} from './useLiveSuggestion';
 
+const SHORT_NOTE = /^.{0,22}$/;
+
 /**
  * Returns the category that saving would give. A stored transaction shows even an uncertain
  * suggestion, because its button confirms it; a new one shows only what would be applied unasked.
@@ -188,7 +190,7 @@ export function TransactionForm({
             label="Note"
             placeholder="Add a note"
             multiline
-            numberOfLines={values.note === '' ? 1 : 3}
+            numberOfLines={SHORT_NOTE.test(values.note) ? 1 : 4}
             style={styles.note}
           />
         )}
