@@ -3,12 +3,13 @@ import {isInList, selectRows} from '../../database/bulk';
 import type {Session} from '../../database/database';
 import {transactions} from '../../database/schema';
 import type {Receipt, Transaction} from '../../types';
-import {groupBy} from '../../utils/collections';
+import {groupBy, requireValue} from '../../utils/collections';
 import {countDaysBetween} from '../../utils/dates';
 import {getMinorDigits} from '../../utils/money';
 import {isDateLocked} from '../settings/lockDate';
 import type {ReferenceData} from '../settings/referenceData';
-import {linkReceipt} from './linkReceipt';
+import {loadTransactions} from '../transactions/loadTransactions';
+import {storeLinks} from './linkReceipt';
 import {loadUnmatchedReceipts} from './loadReceipts';
 import {MAX_POSTING_DELAY_DAYS, isSameMerchant} from './matchCriteria';
 
@@ -71,8 +72,17 @@ export async function attachObviousReceipts(
       payment.importBatchId === importBatchId &&
       !isDateLocked(reference.business, payment.date),
   );
-  for (const {receipt, payment} of obviousPairs) {
-    await linkReceipt(session, reference, {receiptId: receipt.id, transactionId: payment.id});
-  }
+  const receiptsByPaymentId = new Map(
+    obviousPairs.map(({receipt, payment}) => [payment.id, receipt]),
+  );
+  const records = await loadTransactions(session, receiptsByPaymentId.keys());
+  await storeLinks(
+    session,
+    reference,
+    records.map(record => ({
+      record,
+      receipt: requireValue(receiptsByPaymentId.get(record.id), `The receipt of ${record.id}`),
+    })),
+  );
   return obviousPairs.length;
 }

@@ -12,7 +12,7 @@ const MIN_COVERAGE = 0.15;
 const MIN_AREA_RATIO = 0.05;
 const MARGIN_PIXELS = 2.5;
 /** A pixel is print when it has less than this share of the brightness around it. */
-const MAX_PRINT_RATIO = 0.82;
+const MAX_PRINT_RATIO = 0.91;
 
 /** Uses each pixel's darkest channel, in which wood and skin are darker than white paper. */
 function getBrightness({data, width, height}: RgbaImage): Uint8Array {

@@ -1,6 +1,8 @@
 import {eq} from 'drizzle-orm';
+import {upsertRows} from '../../database/bulk';
 import type {Session} from '../../database/database';
 import {receipts} from '../../database/schema';
+import type {Receipt, TransactionRecord} from '../../types';
 import {openReviewItems, resolveReviewItems} from '../inbox/reviewItems';
 import type {ReferenceData} from '../settings/referenceData';
 import {loadTransaction} from '../transactions/loadTransactions';
@@ -31,6 +33,30 @@ export async function unlinkReceipt(
   await openReviewItems(session, 'receiptMatch', [receiptId]);
 }
 
+/** Attaches each receipt to its record. Neither may be linked to anything else. */
+export async function storeLinks(
+  session: Session,
+  reference: ReferenceData,
+  pairs: {receipt: Receipt; record: TransactionRecord}[],
+): Promise<void> {
+  const records = pairs.map(({receipt, record}) => ({
+    ...applyReceiptTax(reference, record, receipt),
+    receiptId: receipt.id,
+  }));
+  const matchedReceipts = pairs.map(({receipt, record}): Receipt => ({
+    ...receipt,
+    status: 'matched',
+    transactionId: record.id,
+  }));
+  await storeTransactions(session, reference, records);
+  await upsertRows(session, receipts, matchedReceipts);
+  await resolveReviewItems(
+    session,
+    'receiptMatch',
+    matchedReceipts.map(({id}) => id),
+  );
+}
+
 /**
  * Attaches a receipt to a transaction and applies its tax. The receipt leaves any other transaction,
  * and a receipt that it replaces returns to the inbox.
@@ -48,12 +74,5 @@ export async function linkReceipt(
   if (record.receiptId !== null && record.receiptId !== receiptId) {
     await unlinkReceipt(session, reference, record.receiptId);
   }
-  await storeTransactions(session, reference, [
-    {...applyReceiptTax(reference, record, receipt), receiptId},
-  ]);
-  await session.db
-    .update(receipts)
-    .set({status: 'matched', transactionId})
-    .where(eq(receipts.id, receiptId));
-  await resolveReviewItems(session, 'receiptMatch', [receiptId]);
+  await storeLinks(session, reference, [{receipt, record}]);
 }

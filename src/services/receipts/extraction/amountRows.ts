@@ -1,6 +1,6 @@
 import type {Box} from '../../../utils/geometry';
 import {MAX_AMOUNT} from '../../../utils/money';
-import {AmountRole, Label, createLabel, getAmountRole, mentionsTax} from './labels';
+import {AmountRole, createLabel, getAmountRole, mentionsTax} from './labels';
 import {TextRow, locateText} from './textRows';
 
 export interface PrintedAmount {
@@ -86,7 +86,7 @@ function joinSeparatedLabels(rows: AmountRow[], textRows: TextRow[]): void {
 }
 
 /** Returns the role of the last amount. In a row of two labelled amounts, it has the second label. */
-function getLastRole(text: string, label: Label): AmountRole | null {
+function getLastRole({text, label}: TextRow): AmountRole | null {
   const [, secondLabel = ''] = /[.,]\d\d {2}(\D+)[\d.,]+$/.exec(text) ?? [];
   return (secondLabel !== '' && getAmountRole(createLabel(secondLabel))) || getAmountRole(label);
 }
@@ -111,11 +111,10 @@ export function readAmountRows(textRows: TextRow[], minorDigits: number): Amount
 
   let taxLabelIndex = -Infinity;
   const rows = textRows.map((row, index) => {
-    const label = createLabel(row.text);
-    taxLabelIndex = mentionsTax(label) ? index : taxLabelIndex;
+    taxLabelIndex = mentionsTax(row.label) ? index : taxLabelIndex;
     return {
       text: row.text,
-      role: getLastRole(row.text, label),
+      role: getLastRole(row),
       amounts: findAmounts(row, pattern, minorDigits),
       rates: [...row.text.matchAll(RATE_PATTERN)].map(([, rate = '']) =>
         Number(rate.replace(',', '.')),

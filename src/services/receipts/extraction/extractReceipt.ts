@@ -13,11 +13,20 @@ import type {ExtractedField, ExtractedReceipt, ExtractionOptions} from './types'
 /** Longer lines are prose, which holds no field. */
 const MAX_LINE_LENGTH = 200;
 
-function roundField<Value>(field: ExtractedField<Value> | null): ExtractedField<Value> | null {
+/** The most confidence that a field can have when the fields that it depends on are doubtful. */
+const DOUBTFUL_CONFIDENCE = 0.55;
+
+function finishField<Value>(
+  field: ExtractedField<Value> | null,
+  isDoubtful = false,
+): ExtractedField<Value> | null {
   return (
     field && {
       value: field.value,
-      confidence: Math.round(field.confidence * 100) / 100,
+      confidence: Math.min(
+        Math.round(field.confidence * 100) / 100,
+        isDoubtful ? DOUBTFUL_CONFIDENCE : 1,
+      ),
       box: field.box.map(Math.round) as Box,
     }
   );
@@ -34,10 +43,13 @@ export function extractReceipt(
   const amountRows = readAmountRows(textRows, getMinorDigits(options.currency));
   const taxEntries = readTaxTable(amountRows);
   const total = findTotal(amountRows, taxEntries);
+  const date = findDate(textRows, options);
+  const tax = findTax(amountRows, taxEntries, total?.value ?? null);
   return {
-    merchant: roundField(findMerchant(textRows)),
-    date: roundField(findDate(textRows, options)),
-    total: roundField(total),
-    tax: roundField(findTax(amountRows, taxEntries, total?.value ?? null)),
+    // Without a total or a date, the text is probably misread or not a receipt.
+    merchant: finishField(findMerchant(textRows), total === null && date === null),
+    date: finishField(date),
+    total: finishField(total),
+    tax: finishField(tax, (total?.confidence ?? 0) <= DOUBTFUL_CONFIDENCE),
   };
 }

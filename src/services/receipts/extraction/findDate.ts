@@ -2,7 +2,7 @@ import {groupBy} from '../../../utils/collections';
 import {IsoDate, addDays, createIsoDate} from '../../../utils/dates';
 import {clampValue} from '../../../utils/geometry';
 import {foldText} from '../../../utils/text';
-import {createLabel, createLabelTest} from './labels';
+import {createLabelTest} from './labels';
 import {TextRow, locateText} from './textRows';
 import type {ExtractedField, ExtractionOptions} from './types';
 
@@ -102,11 +102,10 @@ function listCandidates(row: TextRow, {dateOrder, today}: ExtractionOptions): Ca
       const end = index + match.length;
       const isInCode =
         /\d[-/.]$/.test(text.slice(0, start)) || /^[-/.]\d+(?![\d:])/.test(text.slice(end));
-      const label = createLabel(row.text);
       const contextScore =
         (TIME_PATTERN.test(text) ? 1.5 : 0) +
-        (hasDateLabel(label) ? 1 : 0) -
-        (hasOtherDateLabel(label) ? 2.5 : 0) -
+        (hasDateLabel(row.label) ? 1 : 0) -
+        (hasOtherDateLabel(row.label) ? 2.5 : 0) -
         (isInCode ? 2.5 : 0) -
         (value === dates[0] ? 0 : 1);
       return {value, score: score + contextScore, row, start, end};

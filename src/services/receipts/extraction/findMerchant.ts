@@ -1,6 +1,7 @@
 // The merchant is the row of the heading that looks most like a name. No list of merchants is used.
 import {clampValue} from '../../../utils/geometry';
 import {getMedian} from './estimateSlope';
+import {sumEvidence} from './evidence';
 import {createLabel, createLabelTest} from './labels';
 import {CELL_SEPARATOR, TextRow, locateText} from './textRows';
 import type {ExtractedField} from './types';
@@ -22,6 +23,7 @@ const SENTENCE_PATTERN = / \p{Ll}\S{2,} (?:\S+ )?\p{Ll}\S{2,}/u;
 const DOMAIN_PATTERN =
   /\b(?:w[aw]w ?\.? ?)?([a-z][a-z-]{2,}) ?\. ?(?:com|co\.uk|de|fr|es|it|nl)\b/i;
 
+/** Social networks, survey sites, and the rest of "Thank you for shopping with us". */
 const NON_MERCHANT_PATTERN = /facebook|twitter|instagram|^tell|^talk|listens|^us\b|^our\b/i;
 
 const hasLegalForm = createLabelTest(
@@ -87,50 +89,58 @@ function getLegibility(name: string): number {
   return legibleWords.join('').length / words.join('').length;
 }
 
-function scoreCandidates(rows: TextRow[]): Candidate[] {
+/** Scores how much `name`, read from `row`, looks like a merchant's, whatever its position. */
+function scoreName(name: string, row: TextRow, rows: TextRow[]): number {
+  const label = createLabel(name);
+  const index = rows.indexOf(row);
+  const nextText = rows[index + 1]?.text ?? '';
+  const prefix = label.letters.slice(0, 8);
+  const isRepeated =
+    prefix.length >= 3 &&
+    rows.some(
+      other => other !== row && other.label.letters.includes(prefix) && !isAddress(other.text),
+    );
+  const isCompany = hasLegalForm(label);
+  const isParenthesised = row.text.startsWith('(');
+  return sumEvidence([
+    [isCompany, 3],
+    [isCompany && REGISTRATION_PATTERN.test(row.text + nextText), 1.5],
+    [isRepeated, 1.5],
+    [GREETING_PATTERN.test(row.text), 1],
+    [hasTradeWord(label), 0.7],
+    [isAddress(nextText), 0.5],
+    [isParenthesised, -1],
+    [!isRepeated && label.letters.length < 4, -1.5],
+    [!isRepeated && /^\p{Ll}/u.test(name), -2],
+    [hasAddressWord(label) && index > 1, -2],
+    [SENTENCE_PATTERN.test(name), -2],
+  ]);
+}
+
+/** Lists the rows above the first price. Each name or address lowers the score of those after it. */
+function listHeadingNames(rows: TextRow[]): Candidate[] {
   const textHeight = getMedian(rows.map(({height}) => height));
-  const rowLetters = rows.map(({text}) => createLabel(text).letters);
+  const candidates: Candidate[] = [];
   let positionScore = 3;
-  const firstPriceIndex = rows.findIndex(({text}, index) => index > 1 && PRICE_PATTERN.test(text));
-  const headingRowCount = Math.min(
-    HEADING_ROW_COUNT,
-    firstPriceIndex < 0 ? Infinity : firstPriceIndex,
-  );
-  return rows.slice(0, headingRowCount).flatMap((row, index) => {
+  for (const [index, row] of rows.slice(0, HEADING_ROW_COUNT).entries()) {
+    if (index > 1 && PRICE_PATTERN.test(row.text)) {
+      break;
+    }
     const name = readName(row);
     const label = createLabel(name);
     if (label.letters.length < 2 || /\d[.,/]\d\d|:/.test(name) || isBoilerplate(label)) {
-      return [];
+      continue;
     }
     if (isAddress(name) && !hasLegalForm(label)) {
       positionScore -= 1.5;
-      return [];
+      continue;
     }
-    const key = label.letters.slice(0, 8);
-    const isRepeated =
-      key.length >= 3 &&
-      rowLetters.some((letters, other) => other !== index && letters.includes(key));
     const legibility = getLegibility(name);
-    const score =
-      positionScore +
-      clampValue(row.height / textHeight - 1, 0, 1) +
-      (hasLegalForm(label) ? 3 : 0) +
-      (hasLegalForm(label) && REGISTRATION_PATTERN.test(row.text + rows[index + 1]?.text)
-        ? 1.5
-        : 0) +
-      (hasTradeWord(label) ? 0.7 : 0) +
-      (isRepeated ? 1.5 : 0) +
-      (GREETING_PATTERN.test(row.text) ? 1 : 0) +
-      (isAddress(rows[index + 1]?.text ?? '') ? 0.5 : 0) -
-      (label.letters.length < 4 && !isRepeated ? 1.5 : 0) -
-      (/^\p{Ll}/u.test(name) && !isRepeated ? 2 : 0) -
-      (hasAddressWord(label) && index > 1 ? 2 : 0) -
-      (row.text.startsWith('(') ? 1 : 0) -
-      (SENTENCE_PATTERN.test(name) ? 2 : 0) -
-      6 * (1 - legibility);
+    const printScore = clampValue(row.height / textHeight - 1, 0, 1) - 6 * (1 - legibility);
+    candidates.push({name, row, score: positionScore + printScore + scoreName(name, row, rows)});
     positionScore -= legibility > 0.7 && label.letters.length > 3 ? 1.2 : 0.1;
-    return {name, row, score};
-  });
+  }
+  return candidates;
 }
 
 /** Returns names from a web address or a closing greeting, for receipts with an illegible logo. */
@@ -163,7 +173,7 @@ function formatName(name: string): string {
 }
 
 export function findMerchant(rows: TextRow[]): ExtractedField<string> | null {
-  const [best] = [...scoreCandidates(rows), ...listMentions(rows)].sort(
+  const [best] = [...listHeadingNames(rows), ...listMentions(rows)].sort(
     (left, right) => right.score - left.score,
   );
   if (!best || best.score < MIN_SCORE) {

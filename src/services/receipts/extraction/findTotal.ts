@@ -2,6 +2,7 @@
 import {groupBy, sumBy} from '../../../utils/collections';
 import {clampValue} from '../../../utils/geometry';
 import {AmountRow, PrintedAmount, listValues} from './amountRows';
+import {sumEvidence} from './evidence';
 import type {AmountRole} from './labels';
 import {TaxEntry, sumEntries} from './taxTable';
 import type {ExtractedField} from './types';
@@ -96,11 +97,13 @@ function scoreCandidates(rows: AmountRow[], taxEntries: TaxEntry[]): Candidate[]
       surcharges.map(surcharge => base + surcharge),
     ),
   );
+  const roundings = [0, ...listValues(rows, 'rounding').flatMap(value => [value, -value])];
   const closingSum = findClosingSum(rows);
   const itemSum = sumItems(rows);
   const {grossValue} = sumEntries(taxEntries);
 
   const occurrencesByValue = groupBy(listOccurrences(rows), ({amount}) => amount.value);
+  const largestValue = Math.max(...occurrencesByValue.keys());
   return [...occurrencesByValue].map(([value, occurrences]) => {
     const source = occurrences.reduce((best, occurrence) =>
       getLabelScore(occurrence) > getLabelScore(best) ? occurrence : best,
@@ -115,13 +118,16 @@ function scoreCandidates(rows: AmountRow[], taxEntries: TaxEntry[]): Candidate[]
     const score =
       getBestScore('due', 'total', 'subtotal') +
       paymentScore +
-      (paidValues.has(value) ? CASH_LESS_CHANGE_SCORE : 0) +
-      (sums.has(value) ? SUM_SCORE : 0) +
-      (value === closingSum && !isTendered ? MIN_SCORE : 0) +
-      (value === grossValue ? SUM_SCORE : 0) +
-      (value === itemSum ? SUM_SCORE / 2 : 0) +
-      Math.min(3, occurrences.length - 1) * REPETITION_SCORE -
-      (isOtherFigure ? 1 : 0);
+      Math.min(3, occurrences.length - 1) * REPETITION_SCORE +
+      sumEvidence([
+        [paidValues.has(value), CASH_LESS_CHANGE_SCORE],
+        [roundings.some(rounding => sums.has(value - rounding)), SUM_SCORE],
+        [value === grossValue, SUM_SCORE],
+        [value === itemSum, SUM_SCORE / 2],
+        [value === closingSum && !isTendered, MIN_SCORE],
+        [value === largestValue && occurrences.length > 2, MIN_SCORE / 2],
+        [isOtherFigure, -1],
+      ]);
     const lastRowIndex = Math.max(...occurrences.map(({rowIndex}) => rowIndex));
     return {value, source, lastRowIndex, score};
   });

@@ -115,7 +115,10 @@ const ROLE_TESTS: [AmountRole, (label: Label) => boolean][] = [
   ],
   [
     'subtotal',
-    createLabelTest('su[bh].?t[ou]t s.btota zwischensumme soustotal parziale', 'sttl subttl sub'),
+    createLabelTest(
+      'su[bh].?t[ou]t s.btota zwischensumme soustotal parziale itemtotal',
+      'sttl subttl ^sub',
+    ),
   ],
 ];
 

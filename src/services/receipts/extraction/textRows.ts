@@ -2,12 +2,14 @@
 import type {RecognisedLine} from '../../../platform/receiptCapabilities';
 import {Box, uniteBoxes} from '../../../utils/geometry';
 import {estimateSlope} from './estimateSlope';
+import {Label, createLabel} from './labels';
 
 export interface TextRow {
   /** From left to right. */
   cells: RecognisedLine[];
   /** The cells' text, joined by CELL_SEPARATOR. */
   text: string;
+  label: Label;
   /** The vertical centre and the height of the text, with the photo's tilt removed. */
   centre: number;
   height: number;
@@ -37,7 +39,7 @@ export function buildTextRows(lines: RecognisedLine[]): TextRow[] {
     })
     .sort((left, right) => left.centre - right.centre);
 
-  const rows: Omit<TextRow, 'text'>[] = [];
+  const rows: Omit<TextRow, 'text' | 'label'>[] = [];
   placedLines.forEach(({line, centre, height}, index) => {
     const row = rows.at(-1);
     const next = placedLines[index + 1];
@@ -62,7 +64,8 @@ export function buildTextRows(lines: RecognisedLine[]): TextRow[] {
   });
   return rows.map(row => {
     const cells = row.cells.sort((left, right) => left.box[0] - right.box[0]);
-    return {...row, cells, text: cells.map(cell => cell.text).join(CELL_SEPARATOR)};
+    const text = cells.map(cell => cell.text).join(CELL_SEPARATOR);
+    return {...row, cells, text, label: createLabel(text)};
   });
 }
 
