@@ -28,7 +28,10 @@ function describeImageError(error: unknown): string | null {
 }
 
 /** Takes a receipt from the camera through cropping to review, as one screen of the stack. */
-export function ReceiptCaptureScreen({route}: ScreenProps<'ReceiptCapture'>): ReactNode {
+export function ReceiptCaptureScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReceiptCapture'>): ReactNode {
   const {imageUri, transactionId, returnRouteKey} = route.params ?? {};
   const platform = usePlatform();
   const [step, setStep] = useState<Step>(imageUri ? {name: 'sharedImage'} : {name: 'camera'});
@@ -56,9 +59,13 @@ export function ReceiptCaptureScreen({route}: ScreenProps<'ReceiptCapture'>): Re
 
   useEffect(
     () => () => {
-      removeScanFiles(platform.files);
+      // An image from another app opens a second capture screen above one that is in use.
+      const {routes} = navigation.getState();
+      if (!routes.some(({key, name}) => name === 'ReceiptCapture' && key !== route.key)) {
+        removeScanFiles(platform.files);
+      }
     },
-    [platform],
+    [navigation, platform, route.key],
   );
 
   switch (step.name) {

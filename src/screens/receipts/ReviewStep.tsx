@@ -11,6 +11,7 @@ import {FormScreen} from '../../components/forms/FormScreen';
 import {useUnsavedChangesGuard} from '../../components/forms/useUnsavedChangesGuard';
 import {showToast} from '../../components/toast';
 import {useBooks} from '../../context/BooksContext';
+import {useReferenceData} from '../../context/BusinessContext';
 import {usePlatform} from '../../context/PlatformContext';
 import {useAction} from '../../context/useAction';
 import {useBooksQuery} from '../../context/useBooksQuery';
@@ -71,6 +72,7 @@ export function ReviewStep({
 }: ReviewStepProps): ReactNode {
   const books = useBooks();
   const {files} = usePlatform();
+  const {business} = useReferenceData();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const leaveScreen = useUnsavedChangesGuard(true);
@@ -161,11 +163,17 @@ export function ReviewStep({
       title="Check receipt"
       actions={[{icon: 'crop', label: 'Crop', onPress: () => changePhoto(onCrop)}]}
       footer={footer}>
-      {scan.fields.total === null && (
+      {scan.fields.total === null && !scan.foreignCurrency && (
         <Notice
           tone="warning"
           text={`We couldn’t read ${confidences.length === 0 ? 'this photo' : 'the total'}. Retake it in good light, or type the details below.`}
           action={{title: 'Retake', onPress: () => changePhoto(onRetake)}}
+        />
+      )}
+      {scan.foreignCurrency && (
+        <Notice
+          tone="warning"
+          text={`This receipt seems to be in ${scan.foreignCurrency}. Enter what it cost you in ${business.currency}.`}
         />
       )}
       <ReceiptFormView uri={files.getUri(scan.image.path)} form={form} />

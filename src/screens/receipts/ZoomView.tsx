@@ -30,7 +30,7 @@ export function ZoomView({viewport, content, focus, children}: ZoomViewProps): R
   const zoom = useSharedValue<Zoom>({scale: 1, x: 0, y: 0});
   const [isZoomed, setIsZoomed] = useState(false);
   /** The scale at which a till receipt fills the viewport's width. */
-  const readingScale = clamp(viewport.width / content.width, 2, MAX_SCALE);
+  const readingScale = clamp(viewport.width / content.width, 1.5, MAX_SCALE);
 
   function limitZoom({scale, x, y}: Zoom): Zoom {
     'worklet';

@@ -3,6 +3,7 @@ import {useMemo, useState} from 'react';
 import {Control, useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {createAmountSchema} from '../../components/forms/amountSchema';
+import {showErrorToast} from '../../components/toast';
 import {useFormatter} from '../../context/BusinessContext';
 import type {FieldConfidence} from '../../database/schema/receipts';
 import {
@@ -88,9 +89,13 @@ export function useReceiptForm({
     const unconfirmedSources = sources.filter(({status}) => status === 'unconfirmed');
     handleSubmit(values => {
       for (const {field} of unconfirmedSources) {
-        setError(field, {message: 'Check this against the photo, then confirm or correct it.'});
+        setError(field, {message: 'Check it on the photo, then confirm.'});
       }
-      if (unconfirmedSources.length === 0) {
+      const [firstSource] = unconfirmedSources;
+      if (firstSource) {
+        // On a small phone, the field can be out of view.
+        showErrorToast(`Confirm the ${firstSource.field} first`);
+      } else {
         onValid(values);
       }
     })();

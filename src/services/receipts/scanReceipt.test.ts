@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {layOutReceipt} from '../../../dev/demo/sampleReceipt';
 import {
   CORRUPT_IMAGE_URI,
   PHOTO_URI,
@@ -54,6 +55,23 @@ test('keeps the image when recognition fails', async () => {
   const scan = await scanPhoto(platform, await preparePhoto(platform, PHOTO_URI), OPTIONS);
 
   expect([await platform.files.exists(scan.image.path), scan.fields.total]).toEqual([true, null]);
+});
+
+test.each([
+  ['€', 'GBP', 'EUR', undefined],
+  ['£', 'GBP', null, 1200],
+  ['$', 'CAD', null, 1200],
+])('reads a receipt in %s for books in %s', async (symbol, currency, foreignCurrency, total) => {
+  const platform = createPlatform();
+  const rows = ['Total', 'Card'].map(label => [label, `${symbol}12.00`]);
+  platform.textRecogniser.lines = layOutReceipt(rows).lines;
+
+  const scan = await scanPhoto(platform, await preparePhoto(platform, PHOTO_URI), {
+    ...OPTIONS,
+    currency,
+  });
+
+  expect([scan.foreignCurrency, scan.fields.total?.value]).toEqual([foreignCurrency, total]);
 });
 
 test('compresses a detailed photo until it is about 300 KB', async () => {

@@ -5,6 +5,7 @@ import {Size, limitPixelCount} from '../../utils/geometry';
 import {Crop, FULL_CROP, convertCropToPixels, rotateCrop} from './crop';
 import {DETECTION_PIXEL_COUNT, detectPaper} from './detectPaper';
 import {extractReceipt} from './extraction/extractReceipt';
+import {findForeignCurrency} from './extraction/findForeignCurrency';
 import type {ExtractedReceipt, ExtractionOptions} from './extraction/types';
 
 export interface ScanPlatform extends Pick<ReceiptCapabilities, 'imageEditor' | 'textRecogniser'> {
@@ -24,6 +25,8 @@ export interface Photo extends ScanImage {
 export interface Scan {
   image: ScanImage;
   fields: ExtractedReceipt;
+  /** Set when the amounts seem to be in another currency than the books', and are left empty. */
+  foreignCurrency?: string | null;
 }
 
 export class UnreadableImageError extends Error {
@@ -93,7 +96,13 @@ export async function scanPhoto(
 ): Promise<Scan> {
   const image = await cropPhoto(platform, photo);
   const lines = await platform.textRecogniser.recogniseText(image.path).catch(() => []);
-  return {image, fields: extractReceipt(lines, options)};
+  const fields = extractReceipt(lines, options);
+  const foreignCurrency = findForeignCurrency(lines, options.currency);
+  return {
+    image,
+    foreignCurrency,
+    fields: foreignCurrency ? {...fields, total: null, tax: null} : fields,
+  };
 }
 
 export function removeScanFiles(files: FileStore): Promise<void> {

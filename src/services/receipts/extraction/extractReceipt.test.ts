@@ -67,6 +67,7 @@ test.each([
   ['Italian', 'Totale complessivo|12,20;di cui IVA|2,20;Contanti|20,00;Resto|7,80', 1220, 220],
   ['Dutch', 'Te betalen|1.210,00;Pinnen|1.210,00;BTW 21%|210,00', 121000, 21000],
   ['a tip', 'Subtotal|29.95;Tax|2.47;Total|32.42;Visa|32.42;Tip|3.24;Total|35.66', 3566, 247],
+  ['included service', 'Subtotal|50.00;Total incl. service charge|56.25', 5625, undefined],
   ['suggested tips', 'Tax|2.00;Total|22.00;Suggested tip 18%|3.96;Tip 20%|4.40', 2200, 200],
   ['cash rounding', 'Sub-total|7.90;GST 6%|0.47;Total|8.37;Rounding|-0.02;Total|8.35', 835, 47],
   ['a discount', 'Total|50.00;Discount|5.00;Total|45.00;Total savings|5.00', 4500, undefined],
@@ -89,6 +90,12 @@ test.each([
   expect(extractRows(`Corner Shop;Total|${amount}`, {currency}).total.value).toBe(expected);
 });
 
+test('asks for confirmation of a refund', () => {
+  const {total} = extractRows('Corner Shop;Total|-18.40;Visa|-18.40');
+
+  expect(total.confidence).toBeLessThan(CONFIRMATION_CONFIDENCE);
+});
+
 test('asks for confirmation when two totals disagree', () => {
   const {total} = extractRows('Corner Shop;Total|18.40;Total|78.40');
 
@@ -105,6 +112,8 @@ test.each([
   ['1er février 2027', 'DMY', '2027-02-01'],
   ['4 de enero de 2027', 'DMY', '2027-01-04'],
   ['Return before 01/03/2027;01/02/2027', 'DMY', '2027-02-01'],
+  ['Date: 20270204', 'DMY', '2027-02-04'],
+  ['Order 20270204', 'DMY', undefined],
   ['Margherita 12.20', 'DMY', undefined],
   ['31/12/2027', 'DMY', undefined],
 ])('reads "%s" in a %s locale as %s', (text, dateOrder, expected) => {

@@ -53,6 +53,9 @@ const DATE_FORMATS = [
     3,
   ),
   createFormat(String.raw`(\d\d)[ 17/](\d\d)[ 17/](20\d\d)(?!\d)`, 'locale', 0.5),
+  // Eight digits without separators count only beside a date label or a time.
+  createFormat(String.raw`(20\d\d)(\d\d)(\d\d)(?!\d)`, 'YMD', -1),
+  createFormat(String.raw`(\d\d)(\d\d)(20\d\d)(?!\d)`, 'locale', -1),
 ];
 
 const TIME_PATTERN = /\d:[0-5]\d/;

@@ -111,6 +111,7 @@ function scoreName(name: string, row: TextRow, rows: TextRow[]): number {
     [isAddress(nextText), 0.5],
     [isParenthesised, -1],
     [!isRepeated && label.letters.length < 4, -1.5],
+    [!isRepeated && label.letters.length < 3, -2],
     [!isRepeated && /^\p{Ll}/u.test(name), -2],
     [hasAddressWord(label) && index > 1, -2],
     [SENTENCE_PATTERN.test(name), -2],

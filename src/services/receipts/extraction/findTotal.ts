@@ -7,9 +7,10 @@ import type {AmountRole} from './labels';
 import {TaxEntry, sumEntries} from './taxTable';
 import type {ExtractedField} from './types';
 
+const TOTAL_LABEL_SCORE = 3;
 const LABEL_SCORES: Partial<Record<AmountRole, number>> = {
   due: 3.5,
-  total: 3,
+  total: TOTAL_LABEL_SCORE,
   card: 2.5,
   cash: 1.5,
   subtotal: 1,
@@ -186,6 +187,9 @@ export function findTotal(
     candidate => !chain.includes(candidate) && !chain.some(link => isSuccessor(candidate, link)),
   );
   const margin = leader.score - Math.max(0, (rival?.score ?? 0) - 1);
-  const confidence = clampValue(0.27 + 0.11 * margin, 0.2, 0.99);
+  // Some tills print a payment as negative, but a negative total is a refund.
+  const isRefund =
+    total.source.amount.isNegative && getLabelScore(total.source) >= TOTAL_LABEL_SCORE;
+  const confidence = clampValue(0.27 + 0.11 * margin, 0.2, isRefund ? 0.4 : 0.99);
   return {value: total.value, confidence, box: total.source.amount.getBox()};
 }

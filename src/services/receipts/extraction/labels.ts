@@ -81,7 +81,8 @@ const ROLE_TESTS: [AmountRole, (label: Label) => boolean][] = [
     'due',
     createLabelTest(
       `grandtota (?:after|with)(?:adj|round|disc) rounded totalround(?!ing) (?:amount|amt|total|payment|balance)due
-       payable topay zuzahlen zahlbetrag endbetrag apayer apagar dapagare complessivo tebetalen`,
+       payable topay zuzahlen zahlbetrag endbetrag apayer apagar dapagare complessivo tebetalen
+       round(?:ing)?total total(?:incl[a-z]*|with)(?:service|tip|gratuity|rounding)`,
       '^due',
     ),
   ],
