@@ -37,8 +37,8 @@ async function loadScanContext(session: Session): Promise<ScanContext> {
 }
 
 /** An unknown word in a request for advice is not the reason to decline it. */
-function refineRefusal(refusal: Refusal, scores: IntentScore[] | null): Refusal {
-  const [best] = scores ?? [];
+function refineRefusal(refusal: Refusal, scores: IntentScore[]): Refusal {
+  const [best] = scores;
   const reason = DECLINED_INTENTS.find(intent => intent === best?.intent);
   const isVague = ['unknownWords', 'unsupportedWords', 'unclear'].includes(refusal.reason);
   return reason && isVague && (best?.confidence ?? 0) >= MIN_REFUSAL_CONFIDENCE
@@ -74,7 +74,8 @@ export async function askAssistant(
   }
   const context = await database.read(loadScanContext);
   const tokens = scanQuestion(question, context);
-  const scores = await localModel.recogniseIntent(formatModelText(tokens)).catch(() => null);
+  // Without the model, a question that fits only one intent is still answered.
+  const scores = await localModel.recogniseIntent(formatModelText(tokens)).catch(() => []);
   try {
     const parsed = await database.read(session => parseQuestion(session, tokens, context));
     const query = buildQuery(parsed, scores, previousQuery, context.calendar);

@@ -25,7 +25,7 @@ export async function listMessages(session: Session): Promise<Message[]> {
 export async function sendMessage(
   dependencies: AssistantDependencies,
   prompt: Prompt,
-): Promise<void> {
+): Promise<Reply> {
   const {database} = dependencies;
   const recentRows = await database.read(({db}) =>
     db.select().from(assistantMessages).orderBy(desc(assistantMessages.id)).limit(1),
@@ -43,6 +43,7 @@ export async function sendMessage(
       .delete(assistantMessages)
       .where(lte(assistantMessages.id, (row?.id ?? 0) - MAX_MESSAGE_COUNT));
   });
+  return reply;
 }
 
 export function clearConversation(database: Database): Promise<void> {

@@ -113,14 +113,14 @@ function keepsIntent(parsed: ParsedQuestion, previous: Query): boolean {
   return topics.length === 0 || [...MEASURE_FREE_INTENTS, 'receivables'].includes(previous.intent);
 }
 
-function selectIntent(parsed: ParsedQuestion, scores: IntentScore[] | null): QueryIntent {
+function selectIntent(parsed: ParsedQuestion, scores: IntentScore[]): QueryIntent {
   const possibleIntents = listPossibleIntents(parsed);
-  const rankedIntents = scores?.flatMap(({intent}) => possibleIntents.filter(id => id === intent));
-  const [intent] = rankedIntents ?? possibleIntents;
+  const rankedIntents = scores.flatMap(({intent}) => possibleIntents.filter(id => id === intent));
+  const intent = rankedIntents[0] ?? possibleIntents[0];
   if (intent === undefined) {
     throw new DeclinedError({reason: parsed.cues.has('payable') ? 'payables' : 'unclear'});
   }
-  if (scores === null && possibleIntents.length > 1) {
+  if (rankedIntents.length === 0 && possibleIntents.length > 1) {
     throw new DeclinedError({reason: 'modelUnavailable'});
   }
   return intent;
@@ -210,10 +210,10 @@ function assertAnswerable(
   }
 }
 
-/** `scores` is null when the model is unavailable. `previous` is the last answered query. */
+/** `scores` is empty when the model is unavailable. `previous` is the last answered query. */
 export function buildQuery(
   question: ParsedQuestion,
-  scores: IntentScore[] | null,
+  scores: IntentScore[],
   previous: Query | null,
   calendar: Calendar,
 ): Query {
