@@ -8,12 +8,18 @@ import type {ReplySummary} from '../../src/services/assistant/formatAnswer';
 import {EVALUATION_BOOKS} from './assistant/evaluationBooks';
 import type {Case} from './assistant/expectedFigures';
 import {FIRST_QUESTIONS} from './assistant/firstQuestions';
+import {SECOND_QUESTIONS} from './assistant/secondQuestions';
+import {THIRD_QUESTIONS} from './assistant/thirdQuestions';
 
 type Outcome = 'right' | 'declined' | 'wrong';
 type Result = Partial<ReplySummary> & {error?: string};
 
 const TARGET_RATIO = 0.95;
-const BATCHES: Record<string, Case[]> = {first: FIRST_QUESTIONS};
+const BATCHES: Record<string, Case[]> = {
+  first: FIRST_QUESTIONS,
+  second: SECOND_QUESTIONS,
+  third: THIRD_QUESTIONS,
+};
 
 function askQuestions(questions: string[]): Result[] {
   const directory = mkdtempSync(join(tmpdir(), 'ledgerwren-assistant-'));

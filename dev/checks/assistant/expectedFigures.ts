@@ -12,6 +12,8 @@ export type Case = [question: string, expected: number | number[] | null];
 
 interface Line {
   date: string;
+  /** As in the books; `name` joins a merchant's branches. */
+  payee: string;
   name: string;
   category: string;
   /** Money in is positive. */
@@ -31,6 +33,7 @@ const TRANSFER_CATEGORIES = [
 const LINES: Line[] = [
   ...EVALUATION_BOOKS.transactions.map(({date, payee, category, amount, ratePermille}) => ({
     date,
+    payee,
     name: payee.replace(/^SHELL .*/, 'Shell'),
     category,
     gross: amount,
@@ -39,6 +42,7 @@ const LINES: Line[] = [
   ...EVALUATION_BOOKS.invoices.flatMap(({customer, payments}) =>
     payments.map(({date, amount}) => ({
       date,
+      payee: customer.name,
       name: customer.name,
       category: 'Sales',
       gross: amount,
@@ -104,11 +108,11 @@ export function sumVatPaid(span: Span): number {
   return sumPaid(span) - sumSpent(span);
 }
 
-/** Returns the net totals of the `count` largest categories or names, largest first. */
+/** Returns the net totals of the `count` largest categories or payees, largest first. */
 export function listTopTotals(
   span: Span,
   side: 'in' | 'out',
-  key: 'category' | 'name',
+  key: 'category' | 'payee',
   count = 1,
 ): number[] {
   const totals = new Map<string, number>();

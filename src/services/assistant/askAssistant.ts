@@ -8,7 +8,7 @@ import {citeName, compose} from './answers/compose';
 import {describeRefusal} from './describeRefusal';
 import {DECLINED_INTENTS} from './intents';
 import {buildQuery} from './parsing/buildQuery';
-import {DeclinedError, Refusal} from './parsing/declinedError';
+import {DeclinedError} from './parsing/declinedError';
 import {parseQuestion} from './parsing/parseQuestion';
 import {ScanContext, scanQuestion} from './parsing/scanQuestion';
 import {formatModelText} from './parsing/tokens';
@@ -17,8 +17,7 @@ import type {Query} from './query';
 import {VerificationError, verifyAnswer} from './verifyAnswer';
 
 export const MAX_QUESTION_LENGTH = 300;
-/** Above this confidence, the model's "advice" or "unrelated" replaces a vaguer refusal. */
-const MIN_REFUSAL_CONFIDENCE = 0.6;
+const MIN_REFUSAL_CONFIDENCE = 0.8;
 
 export interface AssistantDependencies {
   database: Database;
@@ -36,14 +35,12 @@ async function loadScanContext(session: Session): Promise<ScanContext> {
   };
 }
 
-/** An unknown word in a request for advice is not the reason to decline it. */
-function refineRefusal(refusal: Refusal, scores: IntentScore[]): Refusal {
-  const [best] = scores;
+/** Declines what the model takes for advice, an instruction or something unrelated. */
+function assertAboutBooks([best]: IntentScore[]): void {
   const reason = DECLINED_INTENTS.find(intent => intent === best?.intent);
-  const isVague = ['unknownWords', 'unsupportedWords', 'unclear'].includes(refusal.reason);
-  return reason && isVague && (best?.confidence ?? 0) >= MIN_REFUSAL_CONFIDENCE
-    ? {reason}
-    : refusal;
+  if (reason && (best?.confidence ?? 0) >= MIN_REFUSAL_CONFIDENCE) {
+    throw new DeclinedError({reason});
+  }
 }
 
 /** Verifies `answer` in a session of its own, and withholds it on any mismatch. */
@@ -77,6 +74,7 @@ export async function askAssistant(
   // Without the model, a question that fits only one intent is still answered.
   const scores = await localModel.recogniseIntent(formatModelText(tokens)).catch(() => []);
   try {
+    assertAboutBooks(scores);
     const parsed = await database.read(session => parseQuestion(session, tokens, context));
     const query = buildQuery(parsed, scores, previousQuery, context.calendar);
     const readingNotes = parsed.readings.map(
@@ -91,7 +89,7 @@ export async function askAssistant(
     });
   } catch (error) {
     if (error instanceof DeclinedError) {
-      return describeRefusal(refineRefusal(error.refusal, scores));
+      return describeRefusal(error.refusal);
     }
     throw error;
   }

@@ -79,7 +79,7 @@ export async function listStarterPrompts(session: Session): Promise<Prompt[]> {
     invoice && createPrompt(`How much does ${invoice.customerName} owe me?`),
     business.isTaxRegistered &&
       createPrompt(`How much ${getTaxName(business.country)} did I collect last quarter?`),
-    createPrompt('Have any prices gone up?', 'Recurring charges that have gone up'),
+    createPrompt('Have any prices gone up?', 'Have recurring charges gone up?'),
   ];
   return prompts.flatMap(prompt => prompt || []);
 }

@@ -137,7 +137,7 @@ export async function answerTrend(context: AnswerContext): Promise<Answer> {
   );
   const range = clipRange(scope.range, booksRange);
   const total = await sumScope(context, {...scope, range: range ?? scope.range});
-  if (range === null) {
+  if (range === null || listMonths(range).length === 1) {
     return {text: compose`${describeTotal(context, scope, total)}.`, figures: [total], notes: []};
   }
   const months = await listMonthFigures(context, scope, range);

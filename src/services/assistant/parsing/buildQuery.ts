@@ -6,7 +6,7 @@ import {Cue, SHAPE_CUES} from './cues';
 import {DeclinedError} from './declinedError';
 import {listPossibleIntents} from './intentRules';
 import type {ParsedQuestion} from './parseQuestion';
-import type {Calendar} from './periodTerms';
+import type {Calendar} from './calendar';
 import {resolvePeriods} from './resolvePeriods';
 import {hasCue} from './tokens';
 
@@ -61,6 +61,10 @@ function hasShapeCue({cues}: ParsedQuestion): boolean {
   return SHAPE_CUES.some(cue => cue !== 'tax' && cues.has(cue));
 }
 
+function isAboutThem({tokens}: ParsedQuestion): boolean {
+  return tokens.some(({key}) => key === 'they' || key === 'them');
+}
+
 /** A follow-up opens like one ("and", "what about") or lacks what a question of its own needs. */
 function isFollowUp(parsed: ParsedQuestion): boolean {
   const {tokens, cues, measure, topics, periodCount} = parsed;
@@ -69,7 +73,17 @@ function isFollowUp(parsed: ParsedQuestion): boolean {
     ? measure === null && periodCount === 0 && cues.has('why')
     : !hasMeasureCue && (topics.length === 0 || periodCount === 0);
   const isRegrouping = hasCue(tokens[0], 'byMonth', 'breakdown', 'compare') && !hasMeasureCue;
-  return hasCue(tokens[0], 'and') || cues.has('continuation') || isFragment || isRegrouping;
+  const isReference =
+    cues.has('pronoun') &&
+    topics.length === 0 &&
+    (periodCount === 0 || !hasMeasureCue || isAboutThem(parsed));
+  return (
+    isReference ||
+    hasCue(tokens[0], 'and') ||
+    cues.has('continuation') ||
+    isFragment ||
+    isRegrouping
+  );
 }
 
 /** Fills what a follow-up leaves unsaid from the previous query. */
@@ -81,7 +95,8 @@ function inheritScope(parsed: ParsedQuestion, previous: Query): ParsedQuestion {
     parsed.cues.has('late') ||
     parsed.cues.has('balance')
   ) {
-    const keepsSubjects = parsed.topics.length === 0 && parsed.measure === previous.measure;
+    const keepsSubjects =
+      parsed.topics.length === 0 && (parsed.measure === previous.measure || isAboutThem(parsed));
     return keepsSubjects ? {...parsed, subjects: previous.subjects} : parsed;
   }
   const isExcluding = parsed.excludedSubjects.length > 0;

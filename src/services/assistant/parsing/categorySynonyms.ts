@@ -33,23 +33,25 @@ export const CATEGORY_KEYS_BY_SYNONYM = indexPhrases<CategoryKey>({
   repairs: 'maintenance, repair(|ing), repairs and maintenance, fix(es|ing), upkeep',
   software:
     'app(|s), saas, software (subscription|subscriptions|licences|licenses|tools), hosting, cloud services',
-  taxesAndLicences: 'licen(ce|ces|se|ses|sing), permit(|s), business rates, taxes and licenses',
+  taxesAndLicences:
+    'licen(ce|ces|se|ses|sing), permit(|s), business rates, taxes and licenses, on tax(|es)',
   training:
     'course(|s), education, class(|es), training course(|s), seminar(|s), tuition, cpd, learning, professional development',
   travel: `travel(ling|ing|s), train(|s), (train|rail|plane|bus) (ticket|tickets|fare|fares|travel), rail, flight(|s), airfare(|s), hotel(|s), accommodation, taxi(|s), cab(|s),
-    (|public) transport, transportation, fares, business trips, lodging`,
+    (|public) transport, transportation, fares, business trips, lodging, getting (around|about), commuting, buses, trips`,
   utilities: `electric(|ity), energy, power, water, heating, gas and (electric|electricity), (electric|electricity) and (gas|water), utility, leccy`,
   vehicle: `van(|s), car(|s), truck(|s), fuel(|ling|ing), petrol, diesel, gasoline, motor(|ing), auto, mileage, parking, tyres, tires, (fill|filling|filled) up, motor vehicle(|s)`,
   wages:
     'payroll, salar(y|ies), staff(|ing), employee(|s), staff (wages|pay|salaries), wages and salaries, my team',
   transfer: 'transferred',
-  taxPayments: '(vat|gst|sales tax) payment(|s)',
+  taxPayments: '(vat|gst|sales tax) payment(|s), on tax(|es)',
   loans: 'loan (repayment|repayments|payments), borrowing(|s)',
   contributions: `contribut(e|ed|ion|ions), (put|paid|invested|invest|injected) (in|into) (the|my|our) (business|company), (i|we) (put|have put) in, capital (|introduced),
     (my|our) own money`,
   drawings: `drawing(|s), draw(|s|n), drew, owner (draw|draws|pay|withdrawals), (pay|paid|paying) (myself|ourselves), ${OWNER_TAKES} (|money|cash) out,
-    ${OWNER_TAKES} (|money|cash) (out of|from) (the|my|our) (business|company), ${OWNER_TAKES} (|out) for (myself|ourselves), withdr(aw|awn|ew), personal (withdrawals|drawings|use)`,
-  incomeTax: 'corporation tax, self assessment',
+    ${OWNER_TAKES} (|money|cash) (out of|from) (the|my|our) (business|company), ${OWNER_TAKES} (|out) for (myself|ourselves), withdr(aw|awn|ew), personal (withdrawals|drawings|use),
+    (pay|paid) (|to) (|the) owner, (take|took|taken) home, (i|we) (|have) ${OWNER_TAKES} (|money|cash) out, myself, ourselves, (transfer|transferred|move|moved) to (myself|ourselves), my (own pay|take)`,
+  incomeTax: 'corporation tax, self assessment, on tax(|es)',
 });
 
 /** Returns what "gas" means: fuel in North America, and the heating bill elsewhere. */

@@ -27,7 +27,7 @@ function countMistakes(typed: string, word: string, minChangeLength: number): nu
   }
   const editCount = distance(typed, word);
   if (typed.length >= minChangeLength) {
-    return editCount <= (typed.length >= 8 ? 2 : 1) ? editCount : null;
+    return editCount <= (typed.length >= 9 ? 2 : 1) ? editCount : null;
   }
   const isMissingLetter = typed.length >= 3 && word.length > typed.length;
   const isDoubledLetter = typed.length > word.length && /(.)\1/.test(typed);
@@ -52,6 +52,11 @@ function findClosest(
 /** Returns the one of `words` that `typed` is a misspelling of, or null. */
 export function correctWord(typed: string, words: Iterable<string>): string | null {
   return findClosest(typed, words, 6);
+}
+
+/** Like `correctWord`, but no changed letter counts, however long the word is. */
+export function correctWordStrictly(typed: string, words: Iterable<string>): string | null {
+  return findClosest(typed, words, Infinity);
 }
 
 /** Returns the one of `nameKeys` that `typed` is a misspelling or the start of, or null. */

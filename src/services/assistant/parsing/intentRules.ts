@@ -60,7 +60,7 @@ const RULES: Record<QueryIntent, IntentRule> = {
   latest: {
     isSupported: ({has, measure, isOneSided}) =>
       has('latest', 'when') && (isOneSided || (measure === null && has('entry'))),
-    usedCues: ['latest', 'when', 'who'],
+    usedCues: ['latest', 'recently', 'when', 'who'],
     usesLimit: true,
   },
   average: {
@@ -80,7 +80,9 @@ const RULES: Record<QueryIntent, IntentRule> = {
   },
   balance: {
     isSupported: ({has, measure, hasAccount, isGeneral}) =>
-      isGeneral && measure === null && (hasAccount || (has('balance') && !has('owed', 'payable'))),
+      isGeneral &&
+      measure === null &&
+      (hasAccount || (has('balance', 'holding') && !has('owed', 'payable', 'entry'))),
     usedCues: ['balance', 'owed', 'payable', 'latest'],
   },
   receivables: {
@@ -91,7 +93,7 @@ const RULES: Record<QueryIntent, IntentRule> = {
       (has('owed', 'late') || (has('balance') && topics.length > 0)),
     usedCues: [
       ...(['owed', 'due', 'late', 'oldest', 'who', 'customerGroup', 'most', 'least'] as const),
-      ...(['count', 'balance', 'breakdown', 'summary'] as const),
+      ...(['count', 'balance', 'breakdown', 'summary', 'when'] as const),
     ],
     usesLimit: true,
   },
@@ -125,17 +127,19 @@ const RULES: Record<QueryIntent, IntentRule> = {
     usedCues: ['why', 'breakdown', 'most', ...GROUPS, ...CHANGES],
   },
   recurring: {
-    isSupported: ({has, measure}) =>
+    isSupported: ({has, measure, isGeneral, periodCount}) =>
       (measure === null || measure === 'spending') &&
-      (has('recurring') || (has('price') && has(...CHANGES))),
+      (has('recurring') ||
+        (has('price') && has(...CHANGES)) ||
+        (has('perMonth') && isGeneral && periodCount === 0)),
     usedCues: [
       ...(['recurring', 'price', 'perMonth', 'perYear', 'most', 'who', 'payeeGroup'] as const),
-      ...(['count', 'breakdown', 'summary', 'latest', ...CHANGES] as const),
+      ...(['byMonth', 'breakdown', 'summary', 'recently', ...CHANGES] as const),
     ],
   },
   unusual: {
     isSupported: ({has, measure}) => has('unusual') && (measure === null || measure === 'spending'),
-    usedCues: ['unusual', 'most', 'latest', 'categoryGroup', ...CHANGES],
+    usedCues: ['unusual', 'most', 'recently', 'categoryGroup', ...CHANGES],
   },
   summary: {
     isSupported: ({has, measure, isGeneral, hasAccount, periodCount}) =>
@@ -143,12 +147,12 @@ const RULES: Record<QueryIntent, IntentRule> = {
       !hasAccount &&
       (has('summary')
         ? measure === null || measure === 'profit'
-        : measure === null && periodCount > 0),
-    usedCues: ['summary', 'breakdown', 'upOrDown'],
+        : measure === null && periodCount > 0 && !has('holding')),
+    usedCues: ['summary', 'breakdown', 'upOrDown', 'perMonth', 'perQuarter', 'perYear'],
   },
   breakdown: {
-    isSupported: ({has, measure, isOneSided}) =>
-      (isOneSided && has('breakdown', 'summary', ...GROUPS)) ||
+    isSupported: ({has, measure, isOneSided, isGeneral}) =>
+      (isOneSided && has('breakdown', 'summary', ...GROUPS) && (isGeneral || !has('share'))) ||
       (measure === 'profit' && has('breakdown')),
     usedCues: ['breakdown', 'summary', 'upOrDown', 'share', ...GROUPS],
   },

@@ -6,30 +6,46 @@ import {createWordSet} from './words';
  */
 export const NEUTRAL_WORDS = createWordSet(`
   - a an the my our your their its his her this these some any all every each both whole entire
-  i we me us you u he she myself ourselves mine ours anyone anybody someone somebody everyone everybody
+  i we me us you u he she mine ours anyone anybody someone somebody everyone everybody
   people anything something everything stuff one ones there here
-  am is are was were be been being do does did done doing have has had having get gets got gotten getting
+  am is are was were be been being do does did done doing have has had having get gets got gotten getting then
   can could would may might shall go goes went gone going come comes came take takes took taken put
-  what which how much whether if as so but also too yet still already again ever even well
-  about across at by during for from in into of off on onto out over per through throughout to toward
-  towards with within via around among amongst re regarding back
+  what which how much whether if as so also too yet still already again ever even well
+  about across at by during for from in into of off on onto out over under through throughout to toward
+  towards with within via between among amongst re regarding back
   please pls plz thanks thx ta cheers hi hiya hello hey ok okay right yes yeah oh um hmm sorry mate kindly
   assistant ledgerwren question quick quickly simple simply brief briefly short little
   tell show give list display find fetch see view look looks looked looking check checking know let lets
-  want wanted wants need needed like love wonder wondering wondered curious interested ask asking
+  want wanted wants like love wonder wondering wondered curious interested ask asking
   say says remind remember recall confirm provide calculate compute sum tally run ran running work
   think idea trying try able possible understand spot notice noticed flag identify highlight name names
   total totals totalled totaled totalling altogether overall combined together grand full complete
   amount amounts figure figures number numbers value values size worth level position status situation
   report reports result results stats info information data record records recorded logged booked ledger
-  money pounds quid dollars bucks euros finances financial financially
+  money finances owner financial financially
   business company firm trade trading operating general related wise net gross
   roughly approximately approx exactly exact precisely actual actually really basically generally
   currently current now presently nowadays far lot such very
-  account accounts bank side line period terms way rate
+  account accounts bank side line period terms way
   manage managed end ended use used using incur incurred happen happened happening stand standing
-  issue issued raise raised sent send visited shopped shopping left remaining remain remains
-  hold holding held closing final new due good bad high low turn turned aware worry attention
+  issue issued raise raised sent send visited shopped shopping
+  hold holding held closing final good bad high low turn turned aware worry attention
+  ballpark rough estimate gist sense crunch dig grab pull tot reckon guess suppose anyway btw asap fast
+  greetings morning appreciate grateful telling showing giving keeping cumulative aggregate accumulated
+  sums lump spanning covering concerning relating attributed
+  belongs belong associated linked marked classed classified labelled tagged filed counted according
+  ultimately honestly seriously literally essentially effectively specifically
+  particular particularly definitely alright sure maybe perhaps possibly likely
+  whereabouts whatever thus hence therefore though although anyhow seem seems seemed appear
+  appears appeared detect detected discover reveal outline describe state present update
+  activity activities become became becoming
+  entered shows shown listed lists gives told finding seeing seen knowing asked
+  checked calculated calculating summed tallied works worked working handle handled involved
+  involving  runs sits sit sat lies reach reached hit achieve achieved amassed
+  accumulate tracked track keen eager hoping hope tried wish unsure forget forgot
+  bother trouble great cool nice fine awesome lovely brilliant rather quite fairly pretty bit
+  various specific relevant key important notable significant
+  answer updated live straight plain english
 `);
 
 /** The neutral words that can follow "on", "at" and the like without naming what was bought. */
@@ -40,4 +56,11 @@ export const GENERIC_OBJECTS = createWordSet(`
   and again generally do did is was i we records people everyone anyone of - net gross
 `);
 
-export const DETERMINERS = createWordSet('a an the my our all any some new');
+export const DETERMINERS = createWordSet('a an the my our your their its his her all any some');
+
+/** The everyday names of a currency. Those of another currency would ask for a conversion. */
+export const CURRENCY_WORDS: Record<string, string[]> = {
+  GBP: ['pounds', 'quid', 'sterling'],
+  EUR: ['euros'],
+  ...Object.fromEntries(['USD', 'CAD', 'AUD', 'NZD'].map(code => [code, ['dollars', 'bucks']])),
+};

@@ -1,7 +1,9 @@
 import {DateRange, addDays, addMonths} from '../../../utils/dates';
 import type {Period} from '../query';
-import {getCurrentRange} from './relativeRanges';
-import {Calendar, DAY, PeriodTerm, matchPeriodTerm} from './periodTerms';
+import {UNIT_MONTHS, getCurrentRange} from './relativeRanges';
+import {COUNT_PATTERN, parseCount} from './words';
+import type {Calendar, PeriodTerm} from './calendar';
+import {DAY, matchPeriodTerm} from './periodTerms';
 
 /** A period as a question words it. */
 export type PeriodMention =
@@ -28,6 +30,10 @@ const YEAR_EARLIER =
   /^(?:(?:the )?same (month|quarter|period|time|point)|this (time|month)) (?:of |in )?(?:last year|a year (?:ago|earlier)|the year before)(?: |$)/;
 const SPAN_OPENING = /^(?:(between|from) )?(?:the (?:start|beginning) of )?/;
 const SPAN_CONNECTOR = /^(to|until|till|through to|through|thru|up to|-|and) (?:the end of )?/;
+const ENDING = new RegExp(
+  `^(?:the )?(?:(${COUNT_PATTERN}) )?(?:financial |fiscal |tax )?(month|quarter|year)s? (?:ending|ended|to(?! (?:date|last|this|the)))(?: on| in)? `,
+);
+const FIRST_MONTHS = new RegExp(`^(?:the )?first (${COUNT_PATTERN}) months of `);
 const DAY_SPAN = new RegExp(
   `^(?:between |from )?(?:the )?${DAY}(?:-| (?:to|and|-|until) )(?=(?:the )?\\d{1,2}\\D)`,
 );
@@ -35,7 +41,7 @@ const DAY_SPAN = new RegExp(
 /** The words that open a period with one term, and the period that they make of it. */
 const OPENINGS: [RegExp, (range: DateRange, today: string) => PeriodMention][] = [
   [
-    /^since (?:the (?:start|beginning) of )?/,
+    /^(?:(?:since|from) the (?:start|beginning) of|since|starting(?: from| in)?) /,
     (range, today) => ({
       kind: 'range',
       period: {range: {from: range.from, to: today}},
@@ -46,7 +52,7 @@ const OPENINGS: [RegExp, (range: DateRange, today: string) => PeriodMention][] =
   [/^(?:before|prior to) /, ({from}) => createRange({to: addDays(from, -1)})],
   [/^(?:until|till|up to|up until) (?:the end of )?/, ({to}) => createRange({to})],
   [
-    /^(?:(?:as )?(?:at|of|by) )?(?:the )?(?:end|close) (?:of )?|^as (?:at|of|on) /,
+    /^(?:(?:as )?(?:at|of|by) )?(?:the )?(?:end|close) (?:of )?|^as (?:at|of|on) (?!today)/,
     ({to}) => ({kind: 'instant', period: {range: {to}}}),
   ],
   [
@@ -129,6 +135,30 @@ function matchSpan(text: string, calendar: Calendar): Match | null {
   return {mention, rest: end.rest};
 }
 
+/** Matches "the quarter ending December" and "the three months to February". */
+function matchEndingPeriod(text: string, calendar: Calendar): Match | null {
+  const [opening = '', countText = '1', unit = ''] = ENDING.exec(text) ?? [];
+  const end = opening === '' ? null : matchPeriodTerm(text.slice(opening.length), calendar);
+  if (!end) {
+    return null;
+  }
+  const {to} = end.term.range;
+  const from = addMonths(addDays(to, 1), -(parseCount(countText) ?? 1) * (UNIT_MONTHS[unit] ?? 1));
+  return {mention: createRange({from, to}), rest: end.rest};
+}
+
+/** Matches "the first six months of 2026". */
+function matchFirstMonths(text: string, calendar: Calendar): Match | null {
+  const [opening = '', countText = ''] = FIRST_MONTHS.exec(text) ?? [];
+  const year = opening === '' ? null : matchPeriodTerm(text.slice(opening.length), calendar);
+  if (!year) {
+    return null;
+  }
+  const {from} = year.term.range;
+  const to = addDays(addMonths(from, parseCount(countText) ?? 1), -1);
+  return {mention: createRange({from, to}), rest: year.rest};
+}
+
 function matchOpenedTerm(text: string, calendar: Calendar): Match | null {
   for (const [pattern, createMention] of OPENINGS) {
     const opening = pattern.exec(text);
@@ -157,6 +187,8 @@ export function parsePeriod(
   const text = keys.join(' ');
   const match =
     matchFixedPhrase(text) ??
+    matchEndingPeriod(text, calendar) ??
+    matchFirstMonths(text, calendar) ??
     matchDaySpan(text, calendar) ??
     matchSpan(text, calendar) ??
     matchOpenedTerm(text, calendar) ??

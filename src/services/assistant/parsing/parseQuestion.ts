@@ -1,6 +1,7 @@
 // Everything that can be read from a question without the model.
 import type {Session} from '../../../database/database';
 import {ReferenceData, getCategoryByKey} from '../../settings/referenceData';
+import {PLACEHOLDERS} from '../intents';
 import type {Measure, Subject} from '../query';
 import {createSubject} from './createSubjects';
 import type {Cue, RefusalCue} from './cues';
@@ -19,10 +20,16 @@ export interface ParsedQuestion extends Evidence, Omit<ResolvedNames, 'topics'> 
 }
 
 const MAX_LIMIT = 20;
+const INSTRUCTION = new RegExp(
+  `^(please )?(pay|invoice|bill|charge|buy|send) ${PLACEHOLDERS.party}`,
+);
+const DEFINITION_REQUEST = /^what is (profit|vat|turnover|revenue|income|tax|margin)$/;
 
 function assertUnderstood(tokens: Token[]): void {
   const cues = collectCues(tokens);
-  const reason = (['advice', 'edit', 'forecast'] satisfies RefusalCue[]).find(cue => cues.has(cue));
+  const reason = (['advice', 'edit', 'forecast', 'help'] satisfies RefusalCue[]).find(cue =>
+    cues.has(cue),
+  );
   if (reason) {
     throw new DeclinedError({reason});
   }
@@ -30,7 +37,10 @@ function assertUnderstood(tokens: Token[]): void {
   if (cues.has('tax') && !cues.has('vat') && (cues.has('payable') || cues.has('owed'))) {
     throw new DeclinedError({reason: 'advice'});
   }
-  const unsupportedToken = tokens.find(token => hasCue(token, 'unsupported'));
+  // Tax is the only thing that can be claimed back.
+  const unsupportedToken = tokens.find(
+    token => hasCue(token, 'unsupported') || (hasCue(token, 'input') && !cues.has('tax')),
+  );
   if (unsupportedToken) {
     throw new DeclinedError({reason: 'unsupportedWords', text: unsupportedToken.text});
   }
@@ -40,8 +50,11 @@ function assertUnderstood(tokens: Token[]): void {
     const texts = tokens.slice(start, end < 0 ? undefined : end).map(token => token.text);
     throw new DeclinedError({reason: 'unknownWords', text: texts.join(' ')});
   }
-  if (cues.has('help') && tokens.every(({kind}) => kind === 'cues' || kind === 'neutral')) {
-    throw new DeclinedError({reason: 'help'});
+  const keys = tokens
+    .map(token => (token.kind === 'name' ? PLACEHOLDERS.party : token.key))
+    .join(' ');
+  if (INSTRUCTION.test(keys) || DEFINITION_REQUEST.test(keys)) {
+    throw new DeclinedError({reason: INSTRUCTION.test(keys) ? 'edit' : 'help'});
   }
 }
 
@@ -100,9 +113,17 @@ function assertSupportedScope(
     (excludedTopics.length === 0 || topics.length > 0 || excludedTopics.some(({party}) => party));
   const hasMixedTopics =
     new Set(topics.map(({category, party}) => `${!category} ${!party}`)).size > 1;
+  // "Received" with a payee that is only ever paid means that the direction was misread.
+  const direction = measure === 'spending' ? 'out' : 'in';
+  const isReversed =
+    (measure === 'spending' || measure === 'income') &&
+    topics.some(
+      ({party}) => party?.uses[0] && party.uses.every(use => use.direction !== direction),
+    );
   const isPaidInvoices = cues.has('invoice') && (cues.has('pay') || measure === 'income');
   if (
     isUnsupportedExclusion ||
+    (isReversed && !cues.has('owed') && !cues.has('late')) ||
     (hasMixedTopics && !cues.has('compare')) ||
     (isPaidInvoices && measure !== 'spending' && !cues.has('owed') && !cues.has('late')) ||
     (measure === 'profit' && topics.length > 0) ||

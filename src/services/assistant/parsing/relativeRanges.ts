@@ -7,6 +7,8 @@ import {
   listMonths,
 } from '../../../utils/dates';
 
+export const UNIT_MONTHS: Record<string, number> = {month: 1, quarter: 3, year: 12};
+
 export function isClosedRange(range: Partial<DateRange>): range is DateRange {
   return range.from !== undefined && range.to !== undefined;
 }

@@ -43,7 +43,7 @@ function resolveTaxMeasure(cues: Set<Cue>): Measure {
 }
 
 /** Reads "pay", "charge" and "invoice" by who does it: "did I pay" or "who paid". */
-function resolveVerb(tokens: Token[], cues: Set<Cue>, usualSide: Side | undefined): Measure | null {
+function resolveVerb(tokens: Token[], usualSide: Side | undefined): Measure | null {
   const verbIndex = tokens.findIndex(token => hasCue(token, 'pay', 'charge', 'invoice'));
   const verb = tokens[verbIndex];
   if (verb === undefined) {
@@ -58,11 +58,12 @@ function resolveVerb(tokens: Token[], cues: Set<Cue>, usualSide: Side | undefine
     const side = usualSide ?? (hasCue(verb, 'invoice') ? 'income' : 'spending');
     return side === 'income' || (actor?.kind === 'neutral' && !usualSide) ? 'invoiced' : 'spending';
   }
-  if (isOwnAction) {
+  const preposition =
+    tokens[verbIndex + 2]?.kind === 'name' ? tokens[verbIndex + 1]?.key : undefined;
+  if (isOwnAction || preposition === 'to') {
     return 'spending';
   }
-  const isFromOthers = hasCue(actor, 'who') || tokens[verbIndex + 1]?.key === 'in';
-  return usualSide ?? (isFromOthers && cues.has('who') ? 'income' : 'spending');
+  return usualSide ?? (hasCue(actor, 'who') ? 'income' : 'spending');
 }
 
 function resolveSide(tokens: Token[], cues: Set<Cue>, topics: Topic[]): Measure | null {
@@ -73,7 +74,7 @@ function resolveSide(tokens: Token[], cues: Set<Cue>, topics: Topic[]): Measure 
     const isInvoiced = cues.has('invoice') && cues.has('sales');
     return cues.has('spending') ? 'spending' : isInvoiced ? 'invoiced' : 'income';
   }
-  const verbMeasure = resolveVerb(tokens, cues, usualSide);
+  const verbMeasure = resolveVerb(tokens, usualSide);
   if (verbMeasure !== null || usualSide !== undefined) {
     return verbMeasure ?? (cues.has('make') && !cues.has('entry') ? 'income' : (usualSide ?? null));
   }

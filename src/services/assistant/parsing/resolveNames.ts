@@ -151,7 +151,14 @@ export async function resolveNames(
       throw new DeclinedError({reason: 'unknownWords', text});
     }
     result.accountIds.push(...accounts.map(account => account.accountId));
-    if (category !== undefined || party) {
+    // "Hotels and trains" is one category, which must not be counted twice.
+    const isRepeated = result.topics.some(
+      topic =>
+        topic.category === category &&
+        topic.party?.name === party?.name &&
+        topic.isExcluded === isExcluded,
+    );
+    if ((category !== undefined || party) && !isRepeated) {
       result.topics.push({category, party, isExcluded});
     }
   }

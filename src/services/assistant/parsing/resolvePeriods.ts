@@ -4,13 +4,12 @@ import type {QueryIntent} from '../intents';
 import type {Period} from '../query';
 import {DeclinedError} from './declinedError';
 import type {PeriodMention} from './parsePeriod';
-import {Calendar, getUnitTerm} from './periodTerms';
-import {getCurrentRange, isClosedRange, shiftRange} from './relativeRanges';
+import {Calendar, getUnitTerm} from './calendar';
+import {UNIT_MONTHS, getCurrentRange, isClosedRange, shiftRange} from './relativeRanges';
 import {Token, collectCues, hasCue} from './tokens';
 
 type RelativeMention = Extract<PeriodMention, {unit: string}>;
 
-const UNIT_MONTHS: Record<string, number> = {month: 1, quarter: 3, year: 12};
 const TOTAL_INTENTS: QueryIntent[] = ['spending', 'income', 'profit'];
 const MAX_PART_YEAR_DAYS = 190;
 
@@ -43,23 +42,29 @@ function completeComparison(
   today: string,
 ): Period[] {
   const [first, second] = periods;
-  const meaningfulTokens = tokens.filter(token => token.kind !== 'neutral');
+  const meaningfulTokens = tokens.filter(
+    token => token.kind !== 'neutral' && !hasCue(token, 'pronoun', 'neutral', 'pay', 'make'),
+  );
   const periodIndex = meaningfulTokens.findIndex(token => token.kind === 'period');
   if (!first || !isClosedRange(first.range)) {
     return periods;
   }
   const isPartYear = countDaysBetween(first.range.from, first.range.to) < MAX_PART_YEAR_DAYS;
   const isAgainstLastYear = tokens.some(({key}) => /^last year$| (to|and) last year$/.test(key));
-  if (
-    (second && isPartYear && isAgainstLastYear) ||
-    (!second && collectCues(tokens).has('yearOnYear'))
-  ) {
+  if (second && isPartYear && isAgainstLastYear) {
     return [first, {range: shiftRange(first.range, -12)}];
   }
   const isBaseline = !second && hasCue(meaningfulTokens[periodIndex - 1], 'compare');
   return isBaseline && first.range.to < today
     ? [contextPeriod ?? {range: getCurrentRange(first.range, today)}, first]
     : periods;
+}
+
+function hasOverlap(periods: Period[]): boolean {
+  const ranges = periods.map(({range: {from = '', to = '9999'}}) => ({from, to}));
+  return ranges.some((range, index) =>
+    ranges.slice(0, index).some(other => other.from <= range.to && range.from <= other.to),
+  );
 }
 
 function isAccepted(
@@ -84,7 +89,8 @@ function isAccepted(
     return !hasInstant && periods.length <= 2 && periods.every(({range}) => isClosedRange(range));
   }
   const isList = cues.has('and') || mentions.some(mention => mention.kind === 'pair');
-  return !hasInstant && (periods.length <= 1 || (TOTAL_INTENTS.includes(intent) && isList));
+  const isSummable = TOTAL_INTENTS.includes(intent) && isList && !hasOverlap(periods);
+  return !hasInstant && (periods.length <= 1 || isSummable);
 }
 
 /** `contextPeriod` is the period of the question that this one follows up. */
@@ -99,7 +105,11 @@ export function resolvePeriods(
   const periods = allMentions.flatMap(mention =>
     listAbsolutePeriods(mention, isComparison && allMentions.length === 1),
   );
-  for (const mention of allMentions.filter(candidate => 'unit' in candidate)) {
+  const relativeMentions = allMentions.filter(mention => 'unit' in mention);
+  if (collectCues(tokens).has('yearOnYear') && periods.length + relativeMentions.length < 2) {
+    relativeMentions.push({kind: 'yearEarlier', unit: 'time'});
+  }
+  for (const mention of relativeMentions) {
     const base = periods[0]?.range ?? contextPeriod?.range ?? getDefaultBase(mention, calendar);
     if (!base || !isClosedRange(base)) {
       throw new DeclinedError({reason: 'unclearPeriod'});

@@ -1,11 +1,13 @@
 // Gives every word of a question a meaning, or marks it as unknown.
+import {foldText} from '../../../utils/text';
 import {ReferenceData, getCategoryByKey} from '../../settings/referenceData';
 import {CATEGORY_KEYS_BY_SYNONYM, getGasCategoryKey} from './categorySynonyms';
-import {correctName, correctWord} from './correctSpelling';
+import {correctName, correctWord, correctWordStrictly} from './correctSpelling';
 import {CUES_BY_PHRASE} from './cues';
-import {DETERMINERS, GENERIC_OBJECTS, NEUTRAL_WORDS} from './neutralWords';
+import {CURRENCY_WORDS, DETERMINERS, GENERIC_OBJECTS, NEUTRAL_WORDS} from './neutralWords';
 import {parsePeriod} from './parsePeriod';
-import {Calendar, MONTH_NAMES} from './periodTerms';
+import type {Calendar} from './calendar';
+import {MONTH_NAMES} from './periodTerms';
 import type {Meaning, Token} from './tokens';
 import {Name, Vocabulary, createNameKey} from './vocabulary';
 import {Word, createWordSet, parseCount, splitWords} from './words';
@@ -30,7 +32,9 @@ const PERIOD_WORDS = [
 ];
 const SYNONYM_WORDS = [...CATEGORY_KEYS_BY_SYNONYM.keys()].filter(key => !key.includes(' '));
 const CUE_WORDS = new Set([...CUES_BY_PHRASE.keys()].flatMap(phrase => phrase.split(' ')));
-const KNOWN_WORDS = new Set([...PERIOD_WORDS, ...CUE_WORDS, ...SYNONYM_WORDS, ...NEUTRAL_WORDS]);
+const MEANINGFUL_WORDS = new Set(
+  [...PERIOD_WORDS, ...CUE_WORDS, ...SYNONYM_WORDS].filter(word => !NEUTRAL_WORDS.has(word)),
+);
 /** A name, or what was bought, follows these words. */
 const OBJECT_OPENINGS = createWordSet('at on for from with');
 const NAME_OPENINGS = createWordSet('at on from with to pay paid');
@@ -66,6 +70,13 @@ function findAccountsByType(phrase: string, {reference}: ScanContext): Name[] {
     .map(({id}) => ({kind: 'account', id}));
 }
 
+/** The name and the currency of the books restrict nothing. */
+function isOwnBusiness(phrase: string, {reference: {business}}: ScanContext): boolean {
+  return (
+    phrase === foldText(business.name) || (CURRENCY_WORDS[business.currency] ?? []).includes(phrase)
+  );
+}
+
 function createNameMeaning(names: Name[], match: 'full' | 'partial' | 'synonym'): Meaning | null {
   return names.length === 0 ? null : {kind: 'name', names, match};
 }
@@ -95,6 +106,7 @@ function findMeaning(
     (isName ? createNameMeaning(fullNames, 'full') : null) ??
     createNameMeaning(findSynonym(phrase, context), 'synonym') ??
     (cues ? {kind: 'cues', cues} : null) ??
+    (isOwnBusiness(phrase, context) ? {kind: 'cues', cues: ['neutral']} : null) ??
     (isOrdinary && keys.length === 1 ? null : createNameMeaning(fullNames, 'full')) ??
     createNameMeaning(findAccountsByType(phrase, context), 'partial') ??
     ((dayCount ?? dayCountOrMore)
@@ -110,7 +122,9 @@ function listSpans(words: Word[], context: ScanContext): Span[] {
   const keys = words.map(word => word.key);
   const spans: Span[] = [];
   words.forEach((_, start) => {
-    const period = parsePeriod(keys.slice(start), context.calendar);
+    // "Add up to this month" does not say "up to this month".
+    const isVerbPart = keys[start] === 'up' && keys[start - 1]?.startsWith('add');
+    const period = isVerbPart ? null : parsePeriod(keys.slice(start), context.calendar);
     if (period) {
       const meaning: Meaning = {kind: 'period', mention: period.mention};
       spans.push({start, end: start + period.wordCount, meaning});
@@ -132,11 +146,17 @@ function listSpans(words: Word[], context: ScanContext): Span[] {
 function isUnknownName(words: Word[], index: number, meaning: Meaning): boolean {
   const key = words[index]?.key ?? '';
   if (meaning.kind === 'cues') {
-    return isWrittenAsName(words, index) && words[index - 1]?.key !== 'on';
+    return (
+      isWrittenAsName(words, index) &&
+      words[index - 1]?.key !== 'on' &&
+      meaning.cues[0] !== 'neutral'
+    );
   }
-  const isObject = OBJECT_OPENINGS.has(getOpening(words, index)) || isWrittenAsName(words, index);
+  const isObject = OBJECT_OPENINGS.has(getOpening(words, index)) && !GENERIC_OBJECTS.has(key);
   return (
-    meaning.kind === 'neutral' && isObject && !DETERMINERS.has(key) && !GENERIC_OBJECTS.has(key)
+    meaning.kind === 'neutral' &&
+    !DETERMINERS.has(key) &&
+    (isObject || isWrittenAsName(words, index))
   );
 }
 
@@ -166,14 +186,14 @@ function createTokens(words: Word[], context: ScanContext): Token[] {
 /** A word in the position of a name never becomes an ordinary word: "at Costa" is not "at cost". */
 function correctUnknownWord(words: Word[], index: number, nameKeys: string[]): string | null {
   const key = words[index]?.key ?? '';
-  if (KNOWN_WORDS.has(key) || /\d/.test(key)) {
+  if (MEANINGFUL_WORDS.has(key) || NEUTRAL_WORDS.has(key) || /\d/.test(key)) {
     return null;
   }
   const name = correctName(createNameKey([key]), nameKeys) ?? correctName(key, nameKeys);
   const opening = getOpening(words, index);
   return NAME_OPENINGS.has(opening) || OBJECT_OPENINGS.has(opening)
     ? (name ?? correctWord(key, [...PERIOD_WORDS, ...SYNONYM_WORDS, 'average', 'expenses']))
-    : (correctWord(key, KNOWN_WORDS) ?? name);
+    : (correctWordStrictly(key, NEUTRAL_WORDS) ?? correctWord(key, MEANINGFUL_WORDS) ?? name);
 }
 
 export function scanQuestion(question: string, context: ScanContext): Token[] {

@@ -19,6 +19,8 @@ const CONTRACTIONS: [RegExp, string][] = [
   [/'d\b/gi, ' would'],
   [/'ll\b/gi, ' will'],
   [/'s\b/gi, ''],
+  [/ '(\d\d)\b/g, ' 20$1'],
+  [/(#|\bno\.? ?|\bnumber )1\b/gi, 'top'],
   [/\s[&+]\s/g, ' and '],
   [/(\w)\s*[–—]\s*(\w)/g, '$1 - $2'],
 ];
