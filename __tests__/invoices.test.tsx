@@ -1,4 +1,5 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {VAT_REGISTERED_BUSINESS} from '../dev/demo/businessSetups';
 import {enterText, openRoute, pressButton, pressTab, renderApp} from '../dev/testing/renderApp';
 import {addTestTransaction, createTestBooks} from '../dev/testing/testBooks';
@@ -76,6 +77,20 @@ test('acceptance 9: 30.00 and 41.96 pay 71.96, and a further payment is rejected
   expect(await screen.findByText('Paid')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Record payment'})).toBeNull();
   await expect(payTestInvoice(books, invoice.id, 1)).rejects.toMatchObject({outstanding: 0});
+});
+
+test('finds an overdue invoice when the app returns to the foreground', async () => {
+  AppState.addEventListener.mockClear();
+  const {books, invoice} = await openInvoice();
+  await screen.findByText('Sent');
+  books.clock.setToday('2027-04-15');
+
+  await act(async () => {
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+  });
+
+  expect(await screen.findByText('1 day late')).toBeOnTheScreen();
+  await waitFor(async () => expect((await reload(books, invoice)).status).toBe('overdue'));
 });
 
 test('keeps an incomplete draft when the editor closes', async () => {

@@ -8,7 +8,7 @@ import {MoneyText} from '../../components/MoneyText';
 import {useFormatter} from '../../context/BusinessContext';
 import {useToday} from '../../context/PlatformContext';
 import type {DocumentListItem} from '../../services/invoices/documentLists';
-import {DOCUMENT_NAMES} from '../../services/invoices/formatDocumentHtml';
+import {DOCUMENT_NAMES} from '../../services/invoices/documentNames';
 import {getOutstanding} from '../../services/invoices/outstanding';
 import type {DocumentKind} from '../../types/invoices';
 import {PALETTE} from '../../utils/palette';

@@ -29,9 +29,10 @@ export function formatTerms(dayCount: number): string {
   return dayCount === 0 ? 'On receipt' : formatCount(dayCount, 'day');
 }
 
-/** Omits the year of a date in the current year. */
+/** Omits the year of a date in the current year. No-break spaces keep the date on one line. */
 export function formatNearDate(formatter: Formatter, date: IsoDate, today: IsoDate): string {
-  return formatter.formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+  const style = date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium';
+  return formatter.formatDate(date, style).replaceAll(' ', '\u00a0');
 }
 
 function getInvoiceStatus(invoice: DocumentState, today: IsoDate): StatusLabel {

@@ -5,9 +5,14 @@ import {categories, transactions} from '../../database/schema';
 import type {Transaction} from '../../types';
 import type {SalesDocument} from '../../types/invoices';
 import {addDays} from '../../utils/dates';
-import {parsePayee} from '../../utils/payee';
 import {loadBusiness} from '../settings/referenceData';
-import {getNumberKey, listNumberKeys, namesCustomer} from './bankText';
+import {
+  ADVANCE_DAY_COUNT,
+  getNumberKey,
+  listNumberKeys,
+  namesCustomer,
+  parseNameWords,
+} from './bankText';
 import {getOutstanding} from './outstanding';
 
 export interface DepositCandidate extends Pick<
@@ -22,8 +27,6 @@ export interface DepositCandidate extends Pick<
   isBeforeInvoice: boolean;
 }
 
-/** A customer may pay in advance, before the invoice is dated. */
-const ADVANCE_DAY_COUNT = 60;
 const MAX_SCANNED_COUNT = 300;
 const MAX_CANDIDATE_COUNT = 30;
 
@@ -51,8 +54,8 @@ export async function listDepositCandidates(
   const {lockDate} = await loadBusiness(session);
   const unlinkedAmount = sql<number>`(${transactions.amount} - ${transactions.linkedAmount})`;
   const {id, date, payee, displayPayee, accountId, searchText} = transactions;
-  const customerName = invoice.buyer?.name ?? '';
-  const [firstWord = ''] = parsePayee(customerName).normPayee.split(' ');
+  const customer = parseNameWords(invoice.buyer?.name ?? '');
+  const [firstWord = ''] = customer.payeeWords;
   const digits = invoice.number?.match(/[1-9]\d*$/)?.[0] ?? '';
   // SQL puts the plausible rows first, so that the slower text comparison sees all of them.
   const rows = await selectRows(
@@ -73,7 +76,7 @@ export async function listDepositCandidates(
     .map(({searchText: text, ...row}) => ({
       ...row,
       namesInvoice: listNumberKeys(text).includes(numberKey),
-      namesCustomer: text.includes(firstWord) && namesCustomer(row.payee, customerName),
+      namesCustomer: text.includes(firstWord) && namesCustomer(parseNameWords(row.payee), customer),
       isSameAmount: row.unlinkedAmount === Math.abs(outstanding),
       isBeforeInvoice: row.date < invoice.issueDate,
     }))

@@ -1,5 +1,6 @@
 /** The stylesheet of a printed invoice, credit note or quote. */
 export const DOCUMENT_STYLES = `
+  @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); color: #666; font: 8pt Inter, Roboto, Arial, sans-serif; } }
   body { font-size: 9.5pt; overflow-wrap: anywhere; }
   h1, h2, p { margin: 0; }
   h1 { font-size: 22pt; line-height: 1.2; letter-spacing: -0.4pt; }
@@ -14,6 +15,7 @@ export const DOCUMENT_STYLES = `
   .facts th { padding: 1pt 18pt 1pt 0; color: #666; font-weight: 400; text-align: left; vertical-align: top; white-space: nowrap; }
   .facts td { font-weight: 500; }
   .columns { display: flex; margin-top: 24pt; break-inside: avoid; }
+  .columns:empty { display: none; }
   .columns > * { flex: 1; min-width: 0; padding-right: 18pt; }
   .name { font-weight: 600; }
   .text { white-space: pre-line; text-align: left; unicode-bidi: plaintext; }

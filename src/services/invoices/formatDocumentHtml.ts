@@ -1,21 +1,15 @@
 // The one printed layout of invoices, credit notes and quotes.
-import type {DocumentKind, Party} from '../../types/invoices';
+import type {Party} from '../../types/invoices';
 import type {Formatter} from '../../utils/formatter';
 import {Html, createPrintDocument, html} from '../../utils/html';
 import {negateAmount} from '../../utils/money';
 import {getCountryName} from '../setup/countries';
+import {DOCUMENT_NAMES} from './documentNames';
 import {DOCUMENT_STYLES} from './documentStyles';
 import {InvoiceAmounts, getOutstanding} from './outstanding';
 import {groupLinesByTax} from './pricing';
 import {PrintableDocument, getVatNumber, splitAddress} from './printableDocument';
 import {getExemptionReason} from './ublTax';
-
-export const DOCUMENT_NAMES: Record<DocumentKind, string> = {
-  invoice: 'Invoice',
-  creditNote: 'Credit note',
-  quote: 'Quote',
-  repeating: 'Repeating invoice',
-};
 
 /** These countries require the words "Tax invoice" on an invoice that charges tax. */
 const TAX_INVOICE_COUNTRIES = ['AE', 'AU', 'IN', 'SG', 'ZA'];
@@ -131,7 +125,7 @@ function renderLines({lines}: PrintableDocument, formatter: Formatter): Html {
 }
 
 /** Returns what has reduced an invoice since it was issued, as labels with negative amounts. */
-export function listSettlementTotals(invoice: InvoiceAmounts): [string, number][] {
+function listSettlementTotals(invoice: InvoiceAmounts): [string, number][] {
   const totals: [string, number][] = [
     ['Paid', invoice.paid],
     ['Credited', invoice.credited],

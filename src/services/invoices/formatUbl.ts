@@ -15,6 +15,9 @@ const VAT_SCHEME = {'cbc:ID': 'VAT'};
 const UNIT_CODE = 'C62';
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
+/** The standard's codes for territories that have no ISO 3166-1 code of their own. */
+const UBL_COUNTRY_CODES: Record<string, string> = {XK: '1A', AC: 'SH', TA: 'SH'};
+
 const DOCUMENT_TYPES = {
   invoice: {root: 'Invoice', typeCode: '380', quantity: 'cbc:InvoicedQuantity'},
   creditNote: {root: 'CreditNote', typeCode: '381', quantity: 'cbc:CreditedQuantity'},
@@ -30,7 +33,7 @@ function createAddress({address, country}: Party): XmlElement {
     'cbc:StreetName': street,
     'cbc:AdditionalStreetName': secondLine,
     'cac:AddressLine': otherLines.length > 0 ? {'cbc:Line': otherLines.join(', ')} : undefined,
-    'cac:Country': {'cbc:IdentificationCode': country},
+    'cac:Country': {'cbc:IdentificationCode': UBL_COUNTRY_CODES[country] ?? country},
   };
 }
 

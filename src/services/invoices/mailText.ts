@@ -1,6 +1,6 @@
 import type {InvoiceSettings} from '../../types/invoices';
 import type {Formatter} from '../../utils/formatter';
-import {DOCUMENT_NAMES} from './formatDocumentHtml';
+import {DOCUMENT_NAMES} from './documentNames';
 import {getOutstanding} from './outstanding';
 import type {PrintableDocument} from './printableDocument';
 

@@ -3,8 +3,15 @@ import {selectRows} from '../../database/bulk';
 import type {Session} from '../../database/database';
 import {customers, invoices} from '../../database/schema';
 import {groupBy} from '../../utils/collections';
-import type {IsoDate} from '../../utils/dates';
-import {getNumberKey, listNumberKeys, namesCustomer} from './bankText';
+import {IsoDate, countDaysBetween} from '../../utils/dates';
+import {
+  ADVANCE_DAY_COUNT,
+  NameWords,
+  getNumberKey,
+  listNumberKeys,
+  namesCustomer,
+  parseNameWords,
+} from './bankText';
 import {IS_OPEN_INVOICE, OUTSTANDING} from './outstanding';
 
 export interface Deposit {
@@ -45,26 +52,33 @@ function loadCandidates(session: Session): Promise<Candidate[]> {
   );
 }
 
-function createNumberMatcher(candidates: Candidate[]): (deposit: Deposit) => Candidate | undefined {
+type Matcher = (deposit: Deposit) => Candidate | undefined;
+
+function createNumberMatcher(candidates: Candidate[], getWords: typeof parseNameWords): Matcher {
   const candidatesByKey = groupBy(candidates, candidate => getNumberKey(candidate.number));
-  return ({payee}) =>
+  return ({date, payee}) =>
     listNumberKeys(payee)
       .flatMap(key => candidatesByKey.get(key) ?? [])
       .find(
-        ({number, outstanding, customerName}) =>
+        ({number, outstanding, issueDate, customerName}) =>
+          outstanding > 0 &&
+          // An old statement can name the same number from the owner's earlier software.
+          countDaysBetween(date, issueDate) <= ADVANCE_DAY_COUNT &&
           // Bank text is full of digits, so a number without letters needs the customer's name too.
-          outstanding > 0 && (/\p{L}/u.test(number) || namesCustomer(payee, customerName)),
+          (/\p{L}/u.test(number) || namesCustomer(getWords(payee), getWords(customerName))),
       );
 }
 
-function createAmountMatcher(candidates: Candidate[]): (deposit: Deposit) => Candidate | undefined {
+function createAmountMatcher(candidates: Candidate[], getWords: typeof parseNameWords): Matcher {
   const candidatesByAmount = groupBy(candidates, candidate => candidate.outstanding);
   return ({date, amount, payee}) =>
     candidatesByAmount
       .get(amount)
       ?.find(
         ({outstanding, issueDate, customerName}) =>
-          outstanding > 0 && issueDate <= date && namesCustomer(payee, customerName),
+          outstanding > 0 &&
+          issueDate <= date &&
+          namesCustomer(getWords(payee), getWords(customerName)),
       );
 }
 
@@ -81,11 +95,17 @@ export async function matchDepositsToInvoices(
   if (candidates.length === 0) {
     return matches;
   }
+  const wordsByText = new Map<string, NameWords>();
+  function getWords(text: string): NameWords {
+    const words = wordsByText.get(text) ?? parseNameWords(text);
+    wordsByText.set(text, words);
+    return words;
+  }
   const oldestFirst = [...deposits.entries()].sort(
     ([, left], [, right]) => Number(left.date > right.date) - Number(left.date < right.date),
   );
   for (const createMatcher of [createNumberMatcher, createAmountMatcher]) {
-    const findInvoice = createMatcher(candidates);
+    const findInvoice = createMatcher(candidates, getWords);
     for (const [index, deposit] of oldestFirst) {
       const invoice = matches[index] || deposit.amount <= 0 ? undefined : findInvoice(deposit);
       if (invoice) {

@@ -66,7 +66,7 @@ export function getNumberingState(session: Session): Promise<NumberingState> {
     .from(usedNumbers);
 }
 
-export function getLowestUnusedNo(state: NumberingState, prefix: string): number {
+function getLowestUnusedNo(state: NumberingState, prefix: string): number {
   return (state.find(entry => entry.prefix === prefix)?.lastNo ?? 0) + 1;
 }
 

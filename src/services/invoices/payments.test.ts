@@ -206,6 +206,7 @@ describe('matchDepositsToInvoices', () => {
 
   test.each([
     ['a longer number', {payee: 'INV-00012', amount: 3000}],
+    ['the number on a much older statement', {payee: 'INV-0001', date: '2025-02-19'}],
     ['the amount alone', {payee: 'ALDER LETTINGS'}],
     ['the customer alone', {payee: 'BROOK CAFE', amount: 3000}],
     ['a deposit from before the invoice', {payee: 'BROOK CAFE', date: '2027-02-18'}],

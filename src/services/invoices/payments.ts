@@ -181,7 +181,7 @@ export function isTransactionRemovedWith(
 }
 
 /** Removes a payment or refund. Its transaction returns to the inbox, unless it only recorded it. */
-export async function unlinkPayment(
+async function unlinkPayment(
   session: Session,
   reference: ReferenceData,
   paymentId: number,

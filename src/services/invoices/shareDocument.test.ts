@@ -4,6 +4,7 @@ import {createTestBooks} from '../../../dev/testing/testBooks';
 import {issueTestDocument, payTestInvoice} from '../../../dev/testing/testInvoices';
 import {business} from '../../database/schema';
 import {listIssuedDocuments} from './documentFiles';
+import {updateInvoiceSettings} from './invoiceSettings';
 import {updateSequence} from './numbering';
 import {preparePdf, prepareXml, sendReminder, setLastReminder} from './shareDocument';
 
@@ -163,6 +164,17 @@ describe('reminders', () => {
       body: expect.stringContaining('£41.96'),
       attachment: {path: 'cache/invoices/1/INV-0001.pdf', mimeType: 'application/pdf'},
     });
+  });
+
+  test('use the edited template', async () => {
+    await updateInvoiceSettings(context.database, {
+      reminderBody: '{customer} owes {amount} by {due date}',
+    });
+
+    await remind();
+
+    const [draft] = context.sharing.composeMail.mock.lastCall;
+    expect(draft.body).toBe('Brook Café owes £71.96 by 14 April 2027');
   });
 
   test('are blocked on the sixth day after the last one', async () => {

@@ -43,8 +43,8 @@ export function ContactImport({onChoose}: {onChoose: (contact: Contact) => void}
       {isDenied && (
         <Notice
           tone="warning"
-          text="Ledgerwren isn’t allowed to see your contacts. Allow it in your phone’s settings, or type the details below."
-          action={{title: 'Open settings', onPress: () => Linking.openSettings()}}
+          text="Ledgerwren isn’t allowed to see your contacts. Allow it, or type the details."
+          action={{title: 'Settings', onPress: () => Linking.openSettings()}}
         />
       )}
     </>

@@ -84,7 +84,7 @@ function CustomerForm({
           control={control}
           name="email"
           label="Email"
-          placeholder="For invoices and reminders"
+          placeholder="Optional"
           keyboardType="email-address"
           autoCapitalize="none"
           autoCorrect={false}

@@ -12,7 +12,7 @@ import {useDatabase} from '../../../context/BooksContext';
 import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
 import {useToday} from '../../../context/PlatformContext';
 import type {DocumentDetail} from '../../../services/invoices/documentDetail';
-import {DOCUMENT_NAMES} from '../../../services/invoices/formatDocumentHtml';
+import {DOCUMENT_NAMES} from '../../../services/invoices/documentNames';
 import {isTransactionRemovedWith, removePayment} from '../../../services/invoices/payments';
 import {removeWriteOff} from '../../../services/invoices/writeOffs';
 import type {Payment, Transaction} from '../../../types';

@@ -11,6 +11,7 @@ import {hasXml} from '../../../services/invoices/documentFiles';
 import {ReminderTooSoonError} from '../../../services/invoices/errors';
 import {getOutstanding} from '../../../services/invoices/outstanding';
 import {
+  REMINDER_INTERVAL_DAYS,
   getReminderBlockEnd,
   mailDocument,
   preparePdf,
@@ -103,7 +104,7 @@ export function SendActions({salesDocument}: {salesDocument: SalesDocument}): Re
     {
       describeError: error =>
         error instanceof ReminderTooSoonError
-          ? `Reminders are 7 days apart. You can send the next on ${formatDate(error.nextAllowedDate, 'long')}.`
+          ? `Reminders are ${REMINDER_INTERVAL_DAYS} days apart. You can send the next on ${formatDate(error.nextAllowedDate, 'long')}.`
           : null,
     },
   );

@@ -13,7 +13,7 @@ import {useToday} from '../../../context/PlatformContext';
 import type {Action} from '../../../context/useAction';
 import type {EditorData} from '../../../services/invoices/documentDetail';
 import {saveDraft} from '../../../services/invoices/drafts';
-import {DOCUMENT_NAMES} from '../../../services/invoices/formatDocumentHtml';
+import {DOCUMENT_NAMES} from '../../../services/invoices/documentNames';
 import {saveTemplate} from '../../../services/invoices/repeatingInvoices';
 import {
   EditorValues,
@@ -23,6 +23,7 @@ import {
 } from './editorValues';
 import {HeaderFields} from './HeaderFields';
 import {LineList} from './LineList';
+import {MissingDetailsNotice} from './MissingDetailsNotice';
 import {useAutosave} from './useAutosave';
 import {useEditorActions} from './useEditorActions';
 
@@ -106,6 +107,7 @@ export function DocumentEditor({data, draftId, customerId}: DocumentEditorProps)
         <Notice text="To credit only part of the invoice, change or remove items." />
       )}
       {isTemplate && <Notice text="On each date, a draft is ready for you to check and issue." />}
+      {data.kind === 'invoice' && <MissingDetailsNotice />}
       <HeaderFields form={form} data={data} />
       <LineList form={form} data={data} openIndex={openIndex} onOpen={setOpenIndex} />
       <RowCard>
@@ -113,7 +115,7 @@ export function DocumentEditor({data, draftId, customerId}: DocumentEditorProps)
           control={form.control}
           name="reference"
           label="Reference"
-          placeholder="Customer’s order number"
+          placeholder="Their order number"
           maxLength={80}
         />
         <TextField

@@ -98,7 +98,7 @@ export function HeaderFields({form, data}: HeaderFieldsProps): ReactNode {
               {PAYMENT_TERMS.filter(dayCount => dayCount > 0 || kind !== 'quote').map(dayCount => (
                 <Pill
                   key={dayCount}
-                  label={formatTerms(dayCount)}
+                  label={dayCount === 0 ? 'Now' : formatTerms(dayCount)}
                   isSelected={dayCount === termDays}
                   onPress={() => setTerms(issueDate, dayCount)}
                 />

@@ -26,6 +26,8 @@ interface LineFieldsProps {
   onRemove: () => void;
 }
 
+const SINGLE_LINE_LENGTH = 28;
+
 /** A credit note can only use the tax codes of its invoice. */
 function listRateOptions(
   data: EditorData,
@@ -46,6 +48,8 @@ export function LineFields({form, data, index, line, onRemove}: LineFieldsProps)
   const reference = useReferenceData();
   const formatter = useFormatter();
   const [isSuggesting, setIsSuggesting] = useState(false);
+  // Decided once, because a change of `multiline` replaces the native input and drops its focus.
+  const [isMultiline] = useState(line.description.length > SINGLE_LINE_LENGTH);
   const name = `lines.${index}` as const;
   const {isDiscount, unitPrice} = form.getValues(name);
   const suggestions =
@@ -77,6 +81,7 @@ export function LineFields({form, data, index, line, onRemove}: LineFieldsProps)
         name={`${name}.description`}
         label="Description"
         placeholder="What you did or sold"
+        multiline={isMultiline}
         maxLength={500}
         returnKeyType="next"
         submitBehavior="submit"

@@ -68,7 +68,7 @@ export function useAutosave(
     if (message !== null) {
       showErrorToast(`Your last changes were not saved. ${message}`);
     } else if (state.current.hasSaved && !state.current.isStopped) {
-      showToast('Draft saved');
+      showToast(initialId === undefined ? 'Saved as a draft' : 'Changes saved');
       await queryClient.invalidateQueries();
     }
   });

@@ -7,7 +7,7 @@ import {useFormatter} from '../../../context/BusinessContext';
 import type {Action} from '../../../context/useAction';
 import type {EditorData} from '../../../services/invoices/documentDetail';
 import {deleteDraft, loadDraft, saveDraft} from '../../../services/invoices/drafts';
-import {DOCUMENT_NAMES} from '../../../services/invoices/formatDocumentHtml';
+import {DOCUMENT_NAMES} from '../../../services/invoices/documentNames';
 import {assertDraftComplete, issueDocument} from '../../../services/invoices/issueDocument';
 import {pauseRepeating, startRepeating} from '../../../services/invoices/repeatingInvoices';
 import {formatCount} from '../../../utils/text';

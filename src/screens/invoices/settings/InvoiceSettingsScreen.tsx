@@ -12,7 +12,7 @@ import {useReferenceData} from '../../../context/BusinessContext';
 import {useAction} from '../../../context/useAction';
 import {useBooksQuery} from '../../../context/useBooksQuery';
 import type {ScreenProps} from '../../../navigation/types';
-import {DOCUMENT_NAMES} from '../../../services/invoices/formatDocumentHtml';
+import {DOCUMENT_NAMES} from '../../../services/invoices/documentNames';
 import {
   loadInvoiceSettings,
   updateInvoiceSettings,
@@ -51,7 +51,7 @@ export function InvoiceSettingsScreen({navigation}: ScreenProps<'InvoiceSettings
   });
 
   return (
-    <ScrollScreen title="Invoice settings">
+    <ScrollScreen title="Invoices and reminders">
       <QueryView query={query}>
         {({settings, sequences}) => (
           <>

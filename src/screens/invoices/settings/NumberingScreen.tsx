@@ -15,7 +15,7 @@ import {useAction} from '../../../context/useAction';
 import {useBooksQuery} from '../../../context/useBooksQuery';
 import type {ScreenProps} from '../../../navigation/types';
 import {NumberUsedError} from '../../../services/invoices/errors';
-import {DOCUMENT_NAMES} from '../../../services/invoices/formatDocumentHtml';
+import {DOCUMENT_NAMES} from '../../../services/invoices/documentNames';
 import {
   Sequence,
   formatDocumentNumber,

@@ -1,12 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {Control, useController, useForm, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
-import {Card, RowCard} from '../../../components/Card';
-import {TextField} from '../../../components/forms/fields';
+import {AppTextInput} from '../../../components/AppTextInput';
+import {Card} from '../../../components/Card';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {useUnsavedChangesGuard} from '../../../components/forms/useUnsavedChangesGuard';
 import {Notice} from '../../../components/Notice';
@@ -58,6 +58,39 @@ function useExampleValues(): PlaceholderValues {
   };
 }
 
+interface TemplateFieldProps {
+  control: Control<Template>;
+  name: keyof Template;
+  label: string;
+}
+
+/** Takes the card's whole width, which a form row beside its label would not leave for a letter. */
+function TemplateField({control, name, label}: TemplateFieldProps): ReactNode {
+  const {field, fieldState} = useController({control, name});
+  const isBody = name === 'reminderBody';
+  return (
+    <View>
+      <SectionHeader title={label} />
+      <Card style={styles.card}>
+        <AppTextInput
+          ref={field.ref}
+          aria-label={label}
+          value={field.value}
+          onChangeText={field.onChange}
+          multiline
+          submitBehavior={isBody ? 'newline' : 'blurAndSubmit'}
+          style={[styles.input, isBody && styles.bodyInput]}
+        />
+        {fieldState.error && (
+          <AppText role="alert" variant="caption" color="error">
+            {fieldState.error.message}
+          </AppText>
+        )}
+      </Card>
+    </View>
+  );
+}
+
 function TemplateForm({reminderSubject, reminderBody}: Template): ReactNode {
   const database = useDatabase();
   const exampleValues = useExampleValues();
@@ -93,26 +126,12 @@ function TemplateForm({reminderSubject, reminderBody}: Template): ReactNode {
           <AppButton title="Save" isBusy={save.isPending} onPress={form.handleSubmit(save.run)} />
         </>
       }>
-      <RowCard>
-        <TextField
-          control={control}
-          name="reminderSubject"
-          label="Subject"
-          multiline
-          submitBehavior="blurAndSubmit"
-        />
-        <TextField
-          control={control}
-          name="reminderBody"
-          label="Message"
-          multiline
-          numberOfLines={12}
-        />
-      </RowCard>
+      <TemplateField control={control} name="reminderSubject" label="Subject" />
+      <TemplateField control={control} name="reminderBody" label="Message" />
       <Notice text={`These are filled in for you: ${PLACEHOLDER_LIST}.`} />
       <View>
         <SectionHeader title="Example" />
-        <Card style={styles.example}>
+        <Card style={styles.card}>
           <AppText variant="strong">{fillTemplate(subject, exampleValues)}</AppText>
           <AppText>{fillTemplate(body, exampleValues)}</AppText>
         </Card>
@@ -131,5 +150,7 @@ export function ReminderTemplateScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  example: {gap: 12},
+  card: {gap: 12},
+  input: {textAlignVertical: 'top'},
+  bodyInput: {minHeight: 230},
 });
