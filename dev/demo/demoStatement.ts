@@ -17,6 +17,12 @@ interface DemoPayee {
 
 export const DEMO_PAYEES: DemoPayee[] = [
   {
+    bankText: 'STANDING ORDER FROM MARINA HOLIDAY PARK',
+    category: 'sales',
+    amounts: [216000, 216000],
+    dayOfMonth: 1,
+  },
+  {
     bankText: 'FASTER PAYMENT FROM ALDER LETTINGS REF #',
     category: 'sales',
     amounts: [42000, 132000],
@@ -91,7 +97,7 @@ export const DEMO_PAYEES: DemoPayee[] = [
   {
     bankText: 'STANDING ORDER TO J MARLOW DRAWINGS',
     category: 'drawings',
-    amounts: [-280000, -280000],
+    amounts: [-420000, -420000],
     dayOfMonth: 25,
   },
 ];

@@ -6,14 +6,11 @@ import {copyPublicFiles} from './copyPublicFiles';
 import {EXPO_CLI_PATH, EXPO_ENVIRONMENT} from './expoCli';
 
 copyPublicFiles();
-execFileSync(
-  process.execPath,
-  [EXPO_CLI_PATH, 'export', 'dev', '--platform', 'web', '--no-minify'],
-  {
-    env: EXPO_ENVIRONMENT,
-    stdio: 'inherit',
-  },
-);
+execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', '--platform', 'web', '--no-minify'], {
+  cwd: 'dev',
+  env: EXPO_ENVIRONMENT,
+  stdio: 'inherit',
+});
 createServer((request, response) => serveStatic(request, response, {public: 'dev/dist'})).listen(
   Number(process.env.PORT),
   'localhost',
