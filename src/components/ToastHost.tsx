@@ -18,7 +18,7 @@ function subscribeToNavigation(onChange: () => void): () => void {
 }
 
 function isTabShown(): boolean {
-  return navigationRef.isReady() && navigationRef.getRootState().routes.at(-1)?.name === 'Tabs';
+  return navigationRef.isReady() && navigationRef.getRootState()?.routes.at(-1)?.name === 'Tabs';
 }
 
 function ToastMessage({

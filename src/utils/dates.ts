@@ -62,13 +62,18 @@ export function getMonthRange(date: IsoDate): DateRange {
   return {from, to: addDays(addMonths(from, 1), -1)};
 }
 
+/** Returns the number of whole months from the start of year 0 to `date`. */
+function getMonthIndex(date: IsoDate): number {
+  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+}
+
 /** Returns the months (YYYY-MM) that `range` touches, in order. */
 export function listMonths(range: DateRange): string[] {
-  const months: string[] = [];
-  for (let date = getMonthRange(range.from).from; date <= range.to; date = addMonths(date, 1)) {
-    months.push(date.slice(0, 7));
-  }
-  return months;
+  const firstIndex = getMonthIndex(range.from);
+  return Array.from({length: getMonthIndex(range.to) - firstIndex + 1}, (_, offset) => {
+    const index = firstIndex + offset;
+    return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`;
+  });
 }
 
 /** Returns the period of `monthCount` months, aligned to the fiscal year, that contains `date`. */

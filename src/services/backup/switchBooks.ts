@@ -10,7 +10,7 @@ import {CACHE_DIRECTORY} from '../../platform/files';
 import type {KeyStore} from '../../platform/aiCapabilities';
 import {requireValue} from '../../utils/collections';
 import {clearProviderKey} from '../ai/providerKey';
-import {advanceNumbering, getNumberingState} from '../invoices/numbering';
+import {advanceNumbering, getLowestUnusedNo, getNumberingState} from '../invoices/numbering';
 import {BooksSummary, summariseBooks} from './booksSummary';
 import {DELETED_DIRECTORY, STAGING_DIRECTORY, removeTemporaryFiles} from './temporaryFiles';
 
@@ -30,7 +30,14 @@ async function activateBooks(storage: BooksStorage, directory: string): Promise<
     ({database}) => database.read(getNumberingState),
   );
   await withBooksAt(storage, directory, ({database}) =>
-    database.write(session => advanceNumbering(session, numbering)),
+    database.write(async session => {
+      // Advancing counts as a change that no backup contains, so it is skipped when it has no effect.
+      const ownNumbering = await getNumberingState(session);
+      await advanceNumbering(
+        session,
+        numbering.filter(({prefix, lastNo}) => lastNo >= getLowestUnusedNo(ownNumbering, prefix)),
+      );
+    }),
   );
   await files.move(directory, getGenerationDirectory(currentGeneration + 1));
 
