@@ -9,12 +9,15 @@ import {
   renderApp,
 } from '../dev/testing/renderApp';
 import {addTestTransaction, createTestBooks} from '../dev/testing/testBooks';
+import {addTestReceipt} from '../dev/testing/testReceipts';
 import {
   addTestBankLine,
   createTestSuggestion,
   readAllTransactions,
 } from '../dev/testing/testTransactions';
+import {navigationRef} from '../src/navigation/navigationRef';
 import {saveRule} from '../src/services/categorisation/rules';
+import {saveAccount} from '../src/services/settings/accounts';
 import {setLockDate} from '../src/services/settings/lockDate';
 
 async function addSuggestedLines() {
@@ -90,6 +93,18 @@ describe('editor', () => {
     expect(record).toMatchObject({categoryId: books.categoryIds.travel, status: 'confirmed'});
   });
 
+  test('completes the payee from earlier transactions', async () => {
+    const books = await createTestBooks();
+    await addTestTransaction(books, {categoryId: books.categoryIds.office});
+    await renderApp(books);
+    await openRoute('TransactionEditor', {});
+
+    await enterText('Payee', 'pa');
+    await pressButton('Paper Co');
+
+    expect(await screen.findByRole('button', {name: 'Category, Office'})).toBeOnTheScreen();
+  });
+
   test('asks before discarding an edit', async () => {
     await renderApp(await createTestBooks());
     await openRoute('TransactionEditor', {});
@@ -133,6 +148,38 @@ describe('inbox', () => {
 
     await screen.findByText('Last one');
     expect(screen.getByText('Paper Co')).toBeOnTheScreen();
+  });
+
+  test('opens the next receipt when one is matched', async () => {
+    const books = await createTestBooks();
+    await addTestReceipt(books, {merchant: 'Timber Yard', date: '2027-03-01'});
+    await addTestReceipt(books, {merchant: 'Paper Co'});
+    await renderApp(books);
+    await pressButton(/Paper Co/);
+
+    await pressButton('Create transaction');
+
+    await screen.findByText('Transaction created');
+    await waitFor(() =>
+      expect(navigationRef.getCurrentRoute()).toMatchObject({
+        name: 'ReceiptMatch',
+        params: {receiptId: 1},
+      }),
+    );
+  });
+
+  test('links opposite amounts in two accounts as a transfer', async () => {
+    const books = await createTestBooks();
+    const savings = await saveAccount(books.database, {name: 'Savings', type: 'bank'});
+    await addTestBankLine(books, {payee: 'SAVINGS POT'});
+    await addTestBankLine(books, {payee: 'HARBOUR', accountId: savings.id, direction: 'in'});
+    await renderApp(books);
+    await pressButton(/Transfer\?/);
+
+    await pressButton('Link as transfer');
+
+    await screen.findByText('All done');
+    expect(await readAllTransactions(books)).toMatchObject([{transferId: 2}, {transferId: 1}]);
   });
 
   test('lists what was sorted automatically', async () => {
