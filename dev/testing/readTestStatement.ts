@@ -13,8 +13,15 @@ export async function readTestStatement(
   content: string | Uint8Array,
   contextOverrides: Partial<ProposalContext> = {},
 ): Promise<Statement & ResolvedSettings & {fileRows: FileRow[]}> {
-  const context: ProposalContext = {currency: 'GBP', isCardAccount: false, localeDateOrder: 'DMY', ...contextOverrides};
-  const source = await readStatementSource(typeof content === 'string' ? Buffer.from(content) : content);
+  const context: ProposalContext = {
+    currency: 'GBP',
+    isCardAccount: false,
+    localeDateOrder: 'DMY',
+    ...contextOverrides,
+  };
+  const source = await readStatementSource(
+    typeof content === 'string' ? Buffer.from(content) : content,
+  );
   const resolved = resolveSettings(source, context);
   const statement = await convertStatement(source, resolved.settings, context.currency);
   const fileRows = statement.rows.map(({date, payee, amount}): FileRow => [date, payee, amount]);
