@@ -74,6 +74,16 @@ test.each([
   expect([scan.foreignCurrency, scan.fields.total?.value]).toEqual([foreignCurrency, total]);
 });
 
+test('reads the date of a receipt in dollars month first', async () => {
+  const platform = createPlatform();
+  const rows = ['02/04/2026', ['Total', '$12.00'], ['Card', '$12.00']];
+  platform.textRecogniser.lines = layOutReceipt(rows).lines;
+
+  const scan = await scanPhoto(platform, await preparePhoto(platform, PHOTO_URI), OPTIONS);
+
+  expect(scan.fields.date.value).toBe('2026-02-04');
+});
+
 test('compresses a detailed photo until it is about 300 KB', async () => {
   const platform = createPlatform();
   platform.imageEditor.editImage = async (_, {quality}, path) => {

@@ -96,13 +96,13 @@ export async function scanPhoto(
 ): Promise<Scan> {
   const image = await cropPhoto(platform, photo);
   const lines = await platform.textRecogniser.recogniseText(image.path).catch(() => []);
-  const fields = extractReceipt(lines, options);
   const foreignCurrency = findForeignCurrency(lines, options.currency);
-  return {
-    image,
-    foreignCurrency,
-    fields: foreignCurrency ? {...fields, total: null, tax: null} : fields,
-  };
+  if (foreignCurrency === null) {
+    return {image, foreignCurrency, fields: extractReceipt(lines, options)};
+  }
+  const dateOrder = foreignCurrency === 'USD' ? 'MDY' : 'DMY';
+  const fields = extractReceipt(lines, {...options, dateOrder});
+  return {image, foreignCurrency, fields: {...fields, total: null, tax: null}};
 }
 
 export function removeScanFiles(files: FileStore): Promise<void> {
