@@ -10,7 +10,7 @@ import {CACHE_DIRECTORY} from '../../platform/files';
 import type {KeyStore} from '../../platform/aiCapabilities';
 import {requireValue} from '../../utils/collections';
 import {clearProviderKey} from '../ai/providerKey';
-import {advanceNumbering, getLowestUnusedNo, getNumberingState} from '../invoices/numbering';
+import {advanceNumbering, getNumberingState} from '../invoices/numbering';
 import {BooksSummary, summariseBooks} from './booksSummary';
 import {DELETED_DIRECTORY, STAGING_DIRECTORY, removeTemporaryFiles} from './temporaryFiles';
 
@@ -35,7 +35,10 @@ async function activateBooks(storage: BooksStorage, directory: string): Promise<
       const ownNumbering = await getNumberingState(session);
       await advanceNumbering(
         session,
-        numbering.filter(({prefix, lastNo}) => lastNo >= getLowestUnusedNo(ownNumbering, prefix)),
+        numbering.filter(
+          ({prefix, lastNo}) =>
+            !ownNumbering.some(own => own.prefix === prefix && own.lastNo >= lastNo),
+        ),
       );
     }),
   );
