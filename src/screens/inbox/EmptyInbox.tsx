@@ -7,6 +7,7 @@ import {TextButton} from '../../components/TextButton';
 import type {InboxSummary} from '../../services/inbox/inboxSummary';
 import {lightColors, useColors} from '../../theme';
 import {formatCount} from '../../utils/text';
+import {ImportButton} from '../transactions/ImportButton';
 import {useMonthName} from './SummaryCard';
 
 function EmptyTray(): ReactNode {
@@ -43,12 +44,7 @@ export function EmptyInbox({summary}: {summary: InboxSummary | undefined}): Reac
       illustration={<EmptyTray />}
       title="Nothing needs review."
       message={summary ? message : ' '}>
-      <AppButton
-        kind="secondary"
-        icon="tray-arrow-down"
-        title="Import a statement"
-        onPress={() => navigation.navigate('ImportStatement', {})}
-      />
+      <ImportButton />
       <AppButton
         kind="secondary"
         icon="camera-outline"

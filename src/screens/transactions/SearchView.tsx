@@ -10,6 +10,7 @@ import {TransactionFilter, createSearchFilter} from '../../services/transactions
 import {sizes} from '../../theme';
 import {FilterPills} from './FilterPills';
 import {FilterTotals} from './FilterTotals';
+import {ImportButton} from './ImportButton';
 import {TransactionList} from './TransactionList';
 import {useDebouncedValue} from './useDebouncedValue';
 import {useSelection} from './useSelection';
@@ -28,12 +29,7 @@ function NoTransactions(): ReactNode {
       illustration="swap-vertical"
       title="No transactions yet"
       message="Import a bank statement and they are sorted for you.">
-      <AppButton
-        kind="secondary"
-        icon="tray-arrow-down"
-        title="Import a statement"
-        onPress={() => navigation.navigate('ImportStatement', {})}
-      />
+      <ImportButton />
       <AppButton
         kind="secondary"
         icon="plus"
