@@ -8,7 +8,7 @@ import {MoneyText} from '../../components/MoneyText';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter, useReferenceData} from '../../context/BusinessContext';
 import type {InboxItem, InboxItemOf} from '../../services/inbox/loadInbox';
-import {applyDirection} from '../../services/transactions/transactionRecord';
+import {getSignedAmount} from '../../utils/money';
 import {createThemedStyles, sizes} from '../../theme';
 import {PALETTE} from '../../utils/palette';
 import {formatCount} from '../../utils/text';
@@ -85,7 +85,7 @@ function DuplicateRow({item, onPress}: RowProps<InboxItemOf<'duplicate'>>): Reac
       title={item.displayPayee}
       subtitle={firstDay === secondDay ? `Twice on ${firstDay}` : `${firstDay} and ${secondDay}`}
       leading={<IconAvatar icon="content-duplicate" color={PALETTE.purple} />}
-      trailing={<MoneyText amount={applyDirection(item.direction, item.amount)} isSigned />}
+      trailing={<MoneyText amount={getSignedAmount(item)} isSigned />}
       onPress={onPress}
     />
   );

@@ -28,11 +28,6 @@ export function createSearchText(payee: string, displayPayee: string, note: stri
   return text.includes(displayText) ? text : `${displayText}\n${text}`;
 }
 
-/** Returns `amount` with money in positive and money out negative. */
-export function applyDirection(direction: Direction, amount: number): number {
-  return direction === 'in' ? amount : -amount;
-}
-
 /** Returns an uncategorised record. */
 export function createTransactionRecord(input: NewTransaction, now: string): TransactionRecord {
   const {payee, note = '', bankLine} = input;

@@ -19,7 +19,7 @@ import {useBooksQuery} from '../../../context/useBooksQuery';
 import type {InboxItemOf} from '../../../services/inbox/loadInbox';
 import {PayeeGroup, listGroupMembers} from '../../../services/inbox/payeeGroups';
 import {listCommonCategoryIds} from '../../../services/transactions/suggestForDraft';
-import {applyDirection} from '../../../services/transactions/transactionRecord';
+import {getSignedAmount} from '../../../utils/money';
 import type {Direction} from '../../../types';
 import {ExplanationCard} from '../../transactions/ExplanationCard';
 import {useCategoriseGroup} from '../useInboxActions';
@@ -49,7 +49,7 @@ function GroupMembers({group}: {group: PayeeGroup}): ReactNode {
                 key={id}
                 title={payee || 'No description'}
                 subtitle={`${formatDate(date)} · ${accounts.get(accountId)?.name}`}
-                trailing={<MoneyText amount={applyDirection(direction, amount)} isSigned />}
+                trailing={<MoneyText amount={getSignedAmount({direction, amount})} isSigned />}
                 hasChevron
                 onPress={() => navigation.navigate('TransactionEditor', {transactionId: id})}
               />
@@ -129,7 +129,11 @@ export function CategoryResolver({
           <AppText variant="heading" align="center">
             {item.displayPayee || 'No description'}
           </AppText>
-          <MoneyText variant="figure" amount={applyDirection(direction, totalAmount)} isSigned />
+          <MoneyText
+            variant="figure"
+            amount={getSignedAmount({direction, amount: totalAmount})}
+            isSigned
+          />
           <AppText variant="caption" align="center">
             {transactionCount === 1
               ? formatDate(item.date, 'full')

@@ -11,7 +11,7 @@ import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
 import {useBooksQuery} from '../../../context/useBooksQuery';
 import type {ReferenceData} from '../../../services/settings/referenceData';
 import {loadTransactions} from '../../../services/transactions/loadTransactions';
-import {applyDirection} from '../../../services/transactions/transactionRecord';
+import {getSignedAmount} from '../../../utils/money';
 import {sizes} from '../../../theme';
 import type {TransactionRecord} from '../../../types';
 
@@ -66,7 +66,7 @@ export function TransactionPair({records}: {records: TransactionRecord[]}): Reac
             label={isBankLine ? 'From the bank' : 'Added by you'}
             tone={isBankLine ? 'accent' : 'neutral'}
           />
-          <MoneyText numberOfLines={2} amount={applyDirection(direction, amount)} isSigned />
+          <MoneyText numberOfLines={2} amount={getSignedAmount({direction, amount})} isSigned />
         </View>
       ))}
       {Object.entries(fields)
