@@ -5,7 +5,7 @@ import {join} from 'node:path';
 import {MODEL_FILE_NAME} from '../src/services/ai/model/modelLayout';
 import {createBusinessGroups} from './data/businessGroups';
 import {readNeutralWords} from './data/descriptors';
-import {addOpenData, readCityNames, readGlove} from './data/openData';
+import {addOpenData, listFrequentWords, readCityNames, readGlove} from './data/openData';
 import {readKinds} from './data/vocabulary';
 import {encodeModel} from './gguf/encodeModel';
 import {generateIntentExamples} from './intents';
@@ -13,7 +13,9 @@ import {createRandom} from './training/random';
 import {trainModel} from './training/trainModel';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../src/assets/model');
-const OPTIONS = {seed: 20270111, payeeStepCount: 300_000, intentStepCount: 150_000};
+/** The number of English words from which names are invented. */
+const DICTIONARY_SIZE = 40_000;
+const OPTIONS = {seed: 20270111, payeeStepCount: 500_000, intentStepCount: 150_000};
 
 function writeJson(fileName: string, value: unknown): void {
   writeFileSync(join(OUTPUT_DIRECTORY, fileName), `${JSON.stringify(value, null, 2)}\n`);
@@ -21,8 +23,7 @@ function writeJson(fileName: string, value: unknown): void {
 
 const glove = readGlove();
 const kinds = addOpenData(readKinds());
-const neutralWords = readNeutralWords();
-neutralWords.cities.push(...readCityNames());
+const neutralWords = readNeutralWords(readCityNames(), listFrequentWords(glove, DICTIONARY_SIZE));
 const questions = generateIntentExamples(createRandom(OPTIONS.seed));
 
 const {tokens, tokenVectors, intents} = trainModel(

@@ -30,7 +30,10 @@ export function createBusinessGroups(
     return kinds.flatMap(kind =>
       (source === 'vocabulary' ? kind.names : kind.openNames).map(name => {
         const key = getBusinessKey(splitWords(name));
-        const isCommonWord = (wordRanks.get(key) ?? Infinity) < COMMON_WORD_COUNTS[source];
+        // "Mike's" is as ambiguous as "Mike".
+        const isCommonWord = [key, key.replace(/s$/, '')].some(
+          word => (wordRanks.get(word) ?? Infinity) < COMMON_WORD_COUNTS[source],
+        );
         return {
           key,
           kind,

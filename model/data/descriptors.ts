@@ -2,12 +2,13 @@
 import type {CategoryKey} from '../../src/services/setup/defaultCategories';
 import {requireValue} from '../../src/utils/collections';
 import {Random, pickInteger, pickItem, pickWeighted} from '../training/random';
-import {Kind, readSections} from './vocabulary';
+import {Kind, NamingStyle, readSections} from './vocabulary';
 
 /** How often each of a kind's `otherCategoryKeys` is the label, relative to its own category. */
 const OTHER_CATEGORY_WEIGHT = 0.35;
-/** The share of examples whose name says nothing about the business, as many real names do. */
-const UNINFORMATIVE_SHARE = 0.1;
+const LISTED_BUSINESS_SHARE = 0.4;
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+const PLACEHOLDER = /\{([a-z]+)\}/g;
 
 /** Words that say nothing about the category. */
 export interface NeutralWords {
@@ -19,6 +20,8 @@ export interface NeutralWords {
   names: string[];
   regions: string[];
   cities: string[];
+  /** Any English words, most of which say nothing either. */
+  dictionary: string[];
 }
 
 export interface PayeeExample {
@@ -27,7 +30,11 @@ export interface PayeeExample {
   categoryKey: CategoryKey;
 }
 
-export function readNeutralWords(): NeutralWords {
+/** Returns the vocabulary's neutral words, together with those from the open data. */
+export function readNeutralWords(
+  openCities: string[] = [],
+  dictionary: string[] = [],
+): NeutralWords {
   const fields = readSections('neutral.txt')[0]?.fields ?? {};
   const getList = (name: string): string[] => requireValue(fields[name], `The list ${name}`);
   return {
@@ -35,7 +42,8 @@ export function readNeutralWords(): NeutralWords {
     suffixes: getList('suffixes'),
     names: getList('names'),
     regions: getList('regions'),
-    cities: getList('cities'),
+    cities: [...getList('cities'), ...openCities],
+    dictionary,
   };
 }
 
@@ -44,9 +52,9 @@ export function addDescriptorNoise(random: Random, neutral: NeutralWords, name: 
   const pickSometimes = (probability: number, items: string[]): string[] =>
     random() < probability ? [pickItem(random, items)] : [];
   const spacedName = random() < 0.06 ? name.replaceAll(' ', '') : name;
-  const fullName = [spacedName, ...pickSometimes(0.2, neutral.suffixes)].join(' ');
+  const fullName = [spacedName, ...pickSometimes(0.08, neutral.suffixes)].join(' ');
   return [
-    ...pickSometimes(0.2, neutral.prefixes),
+    ...pickSometimes(0.15, neutral.prefixes),
     random() < 0.4 ? fullName.slice(0, pickInteger(random, 16, 25)) : fullName,
     ...pickSometimes(0.3, [`#${pickInteger(random, 1, 9999)}`]),
     ...pickSometimes(0.25, neutral.cities),
@@ -56,37 +64,50 @@ export function addDescriptorNoise(random: Random, neutral: NeutralWords, name: 
     .toUpperCase();
 }
 
-function inventProperName(random: Random, neutral: NeutralWords): string {
-  const createInitials = (): string =>
-    Array.from({length: pickInteger(random, 1, 3)}, () =>
-      String.fromCharCode(pickInteger(random, 97, 122)),
-    ).join('');
-  const pickName = (): string => pickItem(random, neutral.names);
-  return pickWeighted(random, [
-    {weight: 5, create: pickName},
-    {weight: 2, create: () => `${pickName()} ${pickName()}`},
-    {weight: 1.5, create: () => pickItem(random, neutral.cities)},
-    {weight: 1.5, create: createInitials},
-    {weight: 1, create: () => pickName().slice(0, pickInteger(random, 3, 5)) + createInitials()},
-  ]).create();
+function inventProperName(random: Random, neutral: NeutralWords, style: NamingStyle): string {
+  const pickLetter = (): string => pickItem(random, LETTERS);
+  const pickWord = (): string => pickItem(random, neutral.dictionary);
+  const placeholders: Record<string, () => string> = {
+    none: () => '',
+    name: () => pickItem(random, neutral.names),
+    city: () => pickItem(random, neutral.cities),
+    word: pickWord,
+    initials: () => Array.from({length: pickInteger(random, 1, 3)}, pickLetter).join(''),
+    coined: () => pickWord().slice(0, pickInteger(random, 3, 6)) + pickItem(random, style.endings),
+  };
+  return pickItem(random, style.patterns).replace(PLACEHOLDER, (_, key: string) =>
+    requireValue(placeholders[key], `The placeholder ${key}`)(),
+  );
 }
 
-function createName(random: Random, neutral: NeutralWords, kind: Kind): string {
-  const {words, names, openWords, openNames} = kind;
+function createName(random: Random, neutral: NeutralWords, kind: Kind, otherKind: Kind): string {
+  const {words, headWords, names, openWords, openNames, style} = kind;
   const pickWord = (): string => pickItem(random, words);
-  const inventName = (): string => inventProperName(random, neutral);
-  // A list's weight grows with its length, so that the items of a short list are not overlearned.
+  const inventName = (...tradeWords: string[]): string =>
+    [
+      inventProperName(random, neutral, style),
+      ...tradeWords,
+      random() < style.suffixShare ? pickItem(random, style.suffixes) : '',
+    ].join(' ');
+  // The app puts the kind before a business that it finds in its list.
+  const pickBusiness = (list: string[]): string =>
+    `${random() < LISTED_BUSINESS_SHARE ? kind.name : ''} ${pickItem(random, list)}`;
+  // A list's weight grows slowly with its length, so that a short list is not overlearned.
   const getWeight = (items: string[]): number => Math.sqrt(items.length);
+  if (random() < style.uninformativeShare) {
+    return inventName();
+  }
   return pickWeighted(random, [
-    {weight: getWeight(names), create: () => pickItem(random, names)},
-    {weight: getWeight(openNames) * 0.3, create: () => pickItem(random, openNames)},
-    {weight: getWeight(words) * 1.4, create: () => `${inventName()} ${pickWord()}`},
+    {weight: getWeight(names) * 0.7, create: () => pickBusiness(names)},
+    {weight: getWeight(openNames) * 0.3, create: () => pickBusiness(openNames)},
+    {weight: getWeight(words) * 1.4, create: () => inventName(pickWord())},
     {weight: getWeight(words) * 0.3, create: pickWord},
-    {weight: getWeight(words) * 0.2, create: () => `${inventName()} ${pickWord()} ${pickWord()}`},
+    {weight: getWeight(words) * 0.2, create: () => inventName(pickWord(), pickWord())},
     {
-      weight: getWeight(openWords) * 0.3,
-      create: () => `${inventName()} ${pickItem(random, openWords)}`,
+      weight: getWeight(headWords),
+      create: () => inventName(pickItem(random, otherKind.words), pickItem(random, headWords)),
     },
+    {weight: getWeight(openWords) * 0.3, create: () => inventName(pickItem(random, openWords))},
   ]).create();
 }
 
@@ -96,16 +117,16 @@ export function createPayeeExample(
   kinds: Kind[],
 ): PayeeExample {
   const kind = pickWeighted(random, kinds);
-  const name =
-    random() < UNINFORMATIVE_SHARE
-      ? inventProperName(random, neutral)
-      : createName(random, neutral, kind);
   const {categoryKey} = pickWeighted(random, [
     {categoryKey: kind.categoryKey, weight: 1},
     ...kind.otherCategoryKeys.map(key => ({categoryKey: key, weight: OTHER_CATEGORY_WEIGHT})),
   ]);
   return {
-    payee: addDescriptorNoise(random, neutral, name),
+    payee: addDescriptorNoise(
+      random,
+      neutral,
+      createName(random, neutral, kind, pickItem(random, kinds)),
+    ),
     kind,
     categoryKey,
   };

@@ -2,14 +2,28 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {CategoryKey, DEFAULT_CATEGORIES} from '../../src/services/setup/defaultCategories';
+import {requireValue} from '../../src/utils/collections';
 
 const VOCABULARY_DIRECTORY = join(__dirname, '../vocabulary');
+const DEFAULT_STYLE = 'company';
 const SECTION_HEADING = /^# /m;
 const FIELD_START = /\n(?=[a-z]+:)/;
 
 export interface Section {
   title: string;
   fields: Record<string, string[] | undefined>;
+}
+
+/** How a group of kinds name themselves, apart from their trade words. */
+export interface NamingStyle {
+  /** The share of names that have no trade word. */
+  uninformativeShare: number;
+  /** Proper names with placeholders, which `inventProperName` fills. */
+  patterns: string[];
+  /** The last syllables of coined names. */
+  endings: string[];
+  suffixShare: number;
+  suffixes: string[];
 }
 
 /** A kind of business or payment, such as "hotel". */
@@ -20,8 +34,11 @@ export interface Kind {
   otherCategoryKeys: CategoryKey[];
   /** How often it occurs among a small business's payees, relative to the other kinds. */
   weight: number;
+  style: NamingStyle;
   /** Words and phrases that occur in the names of such businesses. */
   words: string[];
+  /** The words that decide even after another kind's word, as in "Pizza Equipment". */
+  headWords: string[];
   /** Model-labelled business names. */
   names: string[];
   /** Its OpenStreetMap tags, merchant category codes and NAICS code prefixes. */
@@ -62,15 +79,33 @@ function parseCategoryKey(text: string): CategoryKey {
   return category.key;
 }
 
+function readStyles(): Map<string, NamingStyle> {
+  return new Map(
+    readSections('styles.txt').map(({title, fields}) => [
+      title,
+      {
+        uninformativeShare: Number(fields.uninformative?.[0]),
+        patterns: fields.patterns ?? [],
+        endings: fields.endings ?? [],
+        suffixShare: Number(fields.suffixed?.[0]),
+        suffixes: fields.suffixes ?? [],
+      },
+    ]),
+  );
+}
+
 /** Reads the kinds of every default category, without open data. */
 export function readKinds(): Kind[] {
+  const styles = readStyles();
   return DEFAULT_CATEGORIES.flatMap(({key}) =>
     readSections(`${key}.txt`).map(({title, fields}) => ({
       name: title,
       categoryKey: key,
       otherCategoryKeys: (fields.also ?? []).map(parseCategoryKey),
       weight: Number(fields.weight?.[0] ?? 1),
+      style: requireValue(styles.get(fields.style?.[0] ?? DEFAULT_STYLE), `The style of ${title}`),
       words: [title, ...(fields.words ?? [])],
+      headWords: fields.heads ?? [],
       names: fields.names ?? [],
       codes: {osm: fields.osm ?? [], mcc: fields.mcc ?? [], naics: fields.naics ?? []},
       openWords: [],

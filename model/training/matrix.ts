@@ -7,6 +7,17 @@ export function addScaled(target: Vector, source: Vector, factor: number): void 
   }
 }
 
+export function scaleInPlace(vector: Vector, factor: number): void {
+  addScaled(vector, vector, factor - 1);
+}
+
+/** Scales `vector` to length 1, and returns the length that it had. */
+export function normaliseInPlace(vector: Vector): number {
+  const length = Math.sqrt(calculateDotProduct(vector, vector));
+  scaleInPlace(vector, 1 / length);
+  return length;
+}
+
 /** Subtracts the mean, as the LayerNorm of the GGUF model does. */
 export function centreVector(vector: Vector): Vector {
   const mean = vector.reduce((sum, value) => sum + value, 0) / vector.length;

@@ -1,31 +1,27 @@
 // Trains a bag-of-tokens encoder. A token's vector is a shared projection of its GloVe vector, which
 // carries what is learned to words that no example contains, plus a vector of its own.
 import {LOGIT_SCALE} from '../../src/services/ai/model/modelLayout';
-import {
-  Vector,
-  calculateDotProduct,
-  calculateSoftmax,
-  normaliseVector,
-  removeComponent,
-} from '../../src/services/ai/model/vectors';
+import {Vector, calculateDotProduct, calculateSoftmax} from '../../src/services/ai/model/vectors';
 import {
   Matrix,
   addScaled,
   centreVector,
   createMatrix,
   createRowUpdater,
+  normaliseInPlace,
+  scaleInPlace,
   standardiseVector,
 } from './matrix';
 import type {Random} from './random';
 
-const LEARNING_RATES = {token: 0.5, projection: 0.3, label: 0.2, bias: 0.2};
+const LEARNING_RATES = {token: 0.3, projection: 0.6, label: 0.2, bias: 0.2};
 /** The share of tokens that must do without their own vector, as an unseen word does. */
-const TOKEN_DROPOUT = 0.2;
+const TOKEN_DROPOUT = 0.4;
 const LABEL_SMOOTHING = 0.03;
 /** The length of the constant vector in every text, which a text of unknown words is left with. */
-const BIAS_LENGTH = 1;
+const BIAS_LENGTH = 3;
 /** Label gradients below this are skipped, which saves most of the time. */
-const MIN_LABEL_GRADIENT = 0.01;
+const MIN_LABEL_GRADIENT = 0.004;
 
 export interface Example {
   tokenIds: number[];
@@ -77,10 +73,10 @@ function trainLabels(
     const target =
       (index === correctIndex ? 1 - LABEL_SMOOTHING : 0) + LABEL_SMOOTHING / logits.length;
     const factor = (probability - target) * LOGIT_SCALE;
-    addScaled(gradient, labels.rows[index]!, factor);
     if (Math.abs(factor) > MIN_LABEL_GRADIENT * LOGIT_SCALE) {
+      addScaled(gradient, labels.rows[index]!, factor);
       updateLabel(index, factor);
-      labels.rows[index] = normaliseVector(labels.rows[index]!);
+      normaliseInPlace(labels.rows[index]!);
     }
   });
 }
@@ -97,17 +93,18 @@ function trainStep(
   const features = new Float32Array(task.featureCount);
   tokenIds.flatMap(id => task.tokenFeatures[id] ?? []).forEach(row => addScaled(features, row, 1));
 
-  const sum = bias.rows[0]!.slice();
-  addProjection(sum, projection, features);
-  keptIds.forEach(id => addScaled(sum, tokens.rows[id]!, 1));
-  const vector = normaliseVector(sum);
+  const vector = bias.rows[0]!.slice();
+  addProjection(vector, projection, features);
+  keptIds.forEach(id => addScaled(vector, tokens.rows[id]!, 1));
+  const sumLength = normaliseInPlace(vector);
 
-  const vectorGradient = new Float32Array(task.dimensionCount);
+  const gradient = new Float32Array(task.dimensionCount);
   labelSets.forEach((labels, index) =>
-    trainLabels(labels, vector, labelIndexes[index]!, vectorGradient, LEARNING_RATES.label * decay),
+    trainLabels(labels, vector, labelIndexes[index]!, gradient, LEARNING_RATES.label * decay),
   );
-  const sumLength = calculateDotProduct(sum, vector);
-  const gradient = removeComponent(vectorGradient, vector).map(value => value / sumLength);
+  // Backpropagation through the normalisation.
+  addScaled(gradient, vector, -calculateDotProduct(gradient, vector));
+  scaleInPlace(gradient, 1 / sumLength);
 
   const updateToken = createRowUpdater(tokens, gradient, LEARNING_RATES.token * decay);
   keptIds.forEach(id => updateToken(id, 1));

@@ -9,7 +9,7 @@ import {normaliseText} from '../../src/services/ai/model/modelText';
 import {Vector, normaliseVector} from '../../src/services/ai/model/vectors';
 import {DEFAULT_CATEGORIES} from '../../src/services/setup/defaultCategories';
 import {NeutralWords, createPayeeExample} from '../data/descriptors';
-import type {Glove} from '../data/openData';
+import {Glove, listFrequentWords} from '../data/openData';
 import type {Kind} from '../data/vocabulary';
 import {addScaled} from './matrix';
 import {Random, createRandom, pickItem} from './random';
@@ -25,7 +25,6 @@ import {Example, TrainedEncoder, trainEncoder} from './trainEncoder';
 /** This many of GloVe's most frequent words get a token, whether or not an example has them. */
 const GLOVE_WORD_COUNT = 65_000;
 const LATIN_WORD = /^[a-z0-9]+$/;
-const ALPHABETIC_WORD = /^[a-z]+$/;
 /** The share of a question's words that are left out, so that no intent depends on one word. */
 const QUESTION_WORD_DROPOUT = 0.05;
 
@@ -55,9 +54,7 @@ function listWords(texts: string[]): Set<string> {
 }
 
 function createTokens({glove, kinds, neutralWords, questions}: TrainingData): TokenTable {
-  const frequentWords = glove.words
-    .filter(word => ALPHABETIC_WORD.test(word))
-    .slice(0, GLOVE_WORD_COUNT);
+  const frequentWords = listFrequentWords(glove, GLOVE_WORD_COUNT);
   const exampleWords = listWords([
     ...kinds.flatMap(kind => [...kind.names, ...kind.openNames, ...kind.openWords]),
     ...Object.values(neutralWords).flat(),

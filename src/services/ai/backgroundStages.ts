@@ -96,8 +96,8 @@ export function createBackgroundStages(
       () => false,
       () => true,
     );
-    updateState({hasModelFailed});
     finishRun();
+    updateState({hasModelFailed});
   });
 
   const runRemote = createRunner(async () => {
@@ -113,8 +113,8 @@ export function createBackgroundStages(
         error instanceof RemoteCategoriserError ? error.failure : 'unavailable',
     );
     pause = remotePause && {endTime: getTime() + PAUSE_DURATIONS_MS[remotePause], secret};
-    updateState({remotePause});
     finishRun();
+    updateState({remotePause});
   });
 
   return {
