@@ -6,7 +6,7 @@ import {MODEL_FILE_NAME} from '../src/services/ai/model/modelLayout';
 import {createBusinessGroups} from './data/businessGroups';
 import {readNeutralWords} from './data/descriptors';
 import {addOpenData, listFrequentWords, readCityNames, readGlove} from './data/openData';
-import {readKinds} from './data/vocabulary';
+import {readKinds, readNeutralList} from './data/vocabulary';
 import {encodeModel} from './gguf/encodeModel';
 import {generateIntentExamples} from './intents';
 import {createRandom} from './training/random';
@@ -15,7 +15,9 @@ import {trainModel} from './training/trainModel';
 const OUTPUT_DIRECTORY = join(__dirname, '../src/assets/model');
 /** The number of English words from which names are invented. */
 const DICTIONARY_SIZE = 40_000;
-const OPTIONS = {seed: 20270111, payeeStepCount: 500_000, intentStepCount: 150_000};
+/** An open-data name among this many English words does not identify a business. */
+const COMMON_WORD_COUNT = 150_000;
+const OPTIONS = {seed: 20270111, payeeStepCount: 700_000, intentStepCount: 150_000};
 
 function writeJson(fileName: string, value: unknown): void {
   writeFileSync(join(OUTPUT_DIRECTORY, fileName), `${JSON.stringify(value, null, 2)}\n`);
@@ -31,10 +33,13 @@ const {tokens, tokenVectors, intents} = trainModel(
   OPTIONS,
 );
 const gguf = encodeModel(tokens, tokenVectors);
-const businessGroups = createBusinessGroups(
-  kinds,
-  new Map(glove.words.map((word, rank) => [word, rank])),
-);
+const businessGroups = createBusinessGroups(kinds, {
+  vocabulary: new Set(readNeutralList('ambiguous')),
+  // "Mike's" is as ambiguous as "Mike".
+  openData: new Set(
+    listFrequentWords(glove, COMMON_WORD_COUNT).flatMap(word => [word, `${word}s`]),
+  ),
+});
 const manifest = {
   version: createHash('sha256').update(gguf).digest('hex').slice(0, 8),
   byteCount: gguf.length,

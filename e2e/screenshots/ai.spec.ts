@@ -10,7 +10,9 @@ test('on-device model', async ({page}) => {
   await captureScreen(page, 'ai-model');
   await pressButton(page, 'Back');
 
-  await page.evaluate(`window.preview.platform.localModel.load = () => Promise.reject(new Error())`);
+  await page.evaluate(
+    `window.preview.platform.localModel.load = () => Promise.reject(new Error())`,
+  );
   await openRoute(page, 'ModelStatus');
   await expect(page.getByText('Not working')).toBeVisible();
   await captureScreen(page, 'ai-model-failed');
@@ -29,12 +31,21 @@ test('remote AI', async ({page}) => {
   await page.getByText('"model"').scrollIntoViewIfNeeded();
   await captureScreen(page, 'ai-remote-payload');
 
-  await page.evaluate(`window.preview.platform.remoteCategoriser.categorise = () => new Promise(() => {})`);
+  await page.evaluate(
+    `window.preview.platform.remoteCategoriser.categorise = () => new Promise(() => {})`,
+  );
   await pressButton(page, 'Save');
+  await openRoute(page, 'TransactionEditor');
+  await page.getByLabel('Amount').fill('12');
+  await page.getByLabel('Payee').fill('JKW Group');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Asking remote AI')).toBeVisible();
   await captureScreen(page, 'ai-progress');
 
   await openRoute(page, 'RemoteAi');
   await page.getByLabel('API key').waitFor();
-  await page.evaluate(`Object.defineProperty(navigator, 'onLine', {value: false}); dispatchEvent(new Event('offline'))`);
+  await page.evaluate(
+    `Object.defineProperty(navigator, 'onLine', {value: false}); dispatchEvent(new Event('offline'))`,
+  );
   await captureScreen(page, 'ai-remote-offline');
 });

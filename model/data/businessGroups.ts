@@ -3,10 +3,12 @@ import {splitWords} from '../../src/services/ai/model/modelText';
 import {groupBy} from '../../src/utils/collections';
 import type {Kind} from './vocabulary';
 
-/** A one-word name among this many most frequent English words is ambiguous. */
-const COMMON_WORD_COUNTS = {vocabulary: 25_000, openData: 150_000};
-const MIN_DISTINCTIVE_LENGTHS = {vocabulary: 5, openData: 8};
+/** The open data has many little-known names, so it needs longer ones. */
+const MIN_DISTINCTIVE_LENGTHS = {vocabulary: 4, openData: 8};
 const LATIN_KEY = /^[a-z0-9]{2,}$/;
+
+/** Per source, the names that are also ordinary words, surnames or places. */
+export type AmbiguousWords = Record<'vocabulary' | 'openData', Set<string>>;
 
 interface Entry {
   key: string;
@@ -16,24 +18,21 @@ interface Entry {
 
 /**
  * Lists the known businesses by kind. The vocabulary overrules the open data, and a name that one
- * source has in two categories is left out. `wordRanks` gives each English word's frequency rank.
+ * source has in two categories is left out.
  */
 export function createBusinessGroups(
   kinds: Kind[],
-  wordRanks: Map<string, number>,
+  ambiguousWords: AmbiguousWords,
 ): BusinessGroup[] {
   const tradeKeys = new Set(
     kinds.flatMap(kind => kind.words).map(word => getBusinessKey(splitWords(word))),
   );
 
-  function listEntries(source: 'vocabulary' | 'openData'): Entry[] {
+  function listEntries(source: keyof AmbiguousWords): Entry[] {
     return kinds.flatMap(kind =>
       (source === 'vocabulary' ? kind.names : kind.openNames).map(name => {
         const key = getBusinessKey(splitWords(name));
-        // "Mike's" is as ambiguous as "Mike".
-        const isCommonWord = [key, key.replace(/s$/, '')].some(
-          word => (wordRanks.get(word) ?? Infinity) < COMMON_WORD_COUNTS[source],
-        );
+        const isCommonWord = ambiguousWords[source].has(key);
         return {
           key,
           kind,

@@ -1,12 +1,12 @@
 // Generates payees as banks print them.
 import type {CategoryKey} from '../../src/services/setup/defaultCategories';
 import {requireValue} from '../../src/utils/collections';
-import {Random, pickInteger, pickItem, pickWeighted} from '../training/random';
-import {Kind, NamingStyle, readSections} from './vocabulary';
+import {Random, pickEarlyItem, pickInteger, pickItem, pickWeighted} from '../training/random';
+import {Kind, NamingStyle, readNeutralList} from './vocabulary';
 
 /** How often each of a kind's `otherCategoryKeys` is the label, relative to its own category. */
 const OTHER_CATEGORY_WEIGHT = 0.35;
-const LISTED_BUSINESS_SHARE = 0.4;
+const LISTED_BUSINESS_SHARE = 0.3;
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const PLACEHOLDER = /\{([a-z]+)\}/g;
 
@@ -35,14 +35,12 @@ export function readNeutralWords(
   openCities: string[] = [],
   dictionary: string[] = [],
 ): NeutralWords {
-  const fields = readSections('neutral.txt')[0]?.fields ?? {};
-  const getList = (name: string): string[] => requireValue(fields[name], `The list ${name}`);
   return {
-    prefixes: getList('prefixes'),
-    suffixes: getList('suffixes'),
-    names: getList('names'),
-    regions: getList('regions'),
-    cities: [...getList('cities'), ...openCities],
+    prefixes: readNeutralList('prefixes'),
+    suffixes: readNeutralList('suffixes'),
+    names: readNeutralList('names'),
+    regions: readNeutralList('regions'),
+    cities: [...readNeutralList('cities'), ...openCities],
     dictionary,
   };
 }
@@ -82,7 +80,7 @@ function inventProperName(random: Random, neutral: NeutralWords, style: NamingSt
 
 function createName(random: Random, neutral: NeutralWords, kind: Kind, otherKind: Kind): string {
   const {words, headWords, names, openWords, openNames, style} = kind;
-  const pickWord = (): string => pickItem(random, words);
+  const pickWord = (): string => pickEarlyItem(random, words);
   const inventName = (...tradeWords: string[]): string =>
     [
       inventProperName(random, neutral, style),
@@ -90,16 +88,19 @@ function createName(random: Random, neutral: NeutralWords, kind: Kind, otherKind
       random() < style.suffixShare ? pickItem(random, style.suffixes) : '',
     ].join(' ');
   // The app puts the kind before a business that it finds in its list.
-  const pickBusiness = (list: string[]): string =>
-    `${random() < LISTED_BUSINESS_SHARE ? kind.name : ''} ${pickItem(random, list)}`;
+  const addKindSometimes = (name: string): string =>
+    `${random() < LISTED_BUSINESS_SHARE ? kind.name : ''} ${name}`;
   // A list's weight grows slowly with its length, so that a short list is not overlearned.
   const getWeight = (items: string[]): number => Math.sqrt(items.length);
   if (random() < style.uninformativeShare) {
     return inventName();
   }
   return pickWeighted(random, [
-    {weight: getWeight(names) * 0.7, create: () => pickBusiness(names)},
-    {weight: getWeight(openNames) * 0.3, create: () => pickBusiness(openNames)},
+    {weight: getWeight(names) * 0.9, create: () => addKindSometimes(pickEarlyItem(random, names))},
+    {
+      weight: getWeight(openNames) * 0.3,
+      create: () => addKindSometimes(pickItem(random, openNames)),
+    },
     {weight: getWeight(words) * 1.4, create: () => inventName(pickWord())},
     {weight: getWeight(words) * 0.3, create: pickWord},
     {weight: getWeight(words) * 0.2, create: () => inventName(pickWord(), pickWord())},

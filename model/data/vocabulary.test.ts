@@ -3,6 +3,7 @@ import {createBusinessGroups} from './businessGroups';
 import {parseSections, readKinds} from './vocabulary';
 
 const kinds = readKinds();
+const AMBIGUOUS_WORDS = {vocabulary: new Set(['shell']), openData: new Set<string>()};
 
 function createKind(name: string, names: string[], openNames: string[] = []) {
   return {...kinds.find(kind => kind.name === name), names, openNames};
@@ -23,7 +24,7 @@ test('has a kind for every default category', () => {
 test('marks a name that is a common word as ambiguous', () => {
   const groups = createBusinessGroups(
     [createKind('fuel', ['Shell', 'Petro-Canada'])],
-    new Map([['shell', 4000]]),
+    AMBIGUOUS_WORDS,
   );
 
   expect(groups).toMatchObject([{names: 'petrocanada', ambiguousNames: 'shell'}]);
@@ -32,7 +33,7 @@ test('marks a name that is a common word as ambiguous', () => {
 test('prefers the vocabulary to the open data', () => {
   const groups = createBusinessGroups(
     [createKind('fuel', [], ['Zorvanes']), createKind('hotel', ['Zorvanes'])],
-    new Map(),
+    AMBIGUOUS_WORDS,
   );
 
   expect(groups).toMatchObject([{kind: 'hotel', names: 'zorvanes'}]);
@@ -42,7 +43,7 @@ test('leaves out a name that is in two categories', () => {
   expect(
     createBusinessGroups(
       [createKind('fuel', ['Zorvanes']), createKind('hotel', ['Zorvanes'])],
-      new Map(),
+      AMBIGUOUS_WORDS,
     ),
   ).toEqual([]);
 });

@@ -71,6 +71,10 @@ export function readSections(fileName: string): Section[] {
   return parseSections(readFileSync(join(VOCABULARY_DIRECTORY, fileName), 'utf8'));
 }
 
+export function readNeutralList(name: string): string[] {
+  return requireValue(readSections('neutral.txt')[0]?.fields[name], `The neutral list ${name}`);
+}
+
 function parseCategoryKey(text: string): CategoryKey {
   const category = DEFAULT_CATEGORIES.find(({key}) => key === text);
   if (!category) {

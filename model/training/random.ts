@@ -25,6 +25,11 @@ export function pickItem<T>(random: Random, items: readonly T[]): T {
   return item;
 }
 
+/** Picks from a list that starts with its most common items, and favours those. */
+export function pickEarlyItem<T>(random: Random, items: readonly T[]): T {
+  return pickItem(() => random() ** 1.5, items);
+}
+
 /** Picks an item with a probability in proportion to its `weight`. */
 export function pickWeighted<T extends {weight: number}>(random: Random, items: readonly T[]): T {
   let remainingWeight = random() * items.reduce((sum, item) => sum + item.weight, 0);

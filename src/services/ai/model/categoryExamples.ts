@@ -8,8 +8,8 @@ const DEFAULT_NAMES = new Map<string | null, string>(
   DEFAULT_CATEGORIES.map(({key, name}) => [key, name]),
 );
 /** Below this similarity an example has no vote; from FULL_SIMILARITY it has its whole weight. */
-const MIN_SIMILARITY = 0.6;
-const FULL_SIMILARITY = 0.85;
+const MIN_SIMILARITY = 0.45;
+const FULL_SIMILARITY = 0.8;
 /**
  * The model's own probabilities add up to 1. So one confirmation can overturn the model, but it
  * takes four to reach the confidence at which a suggestion is applied without review.

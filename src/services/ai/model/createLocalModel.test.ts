@@ -1,7 +1,11 @@
 // Runs the bundled GGUF file in llama.node.
 import {createHash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
-import {MODEL_PATH, createNodeLocalModel, loadNodeRuntime} from '../../../../dev/platform/node/nodeLocalModel';
+import {
+  MODEL_PATH,
+  createNodeLocalModel,
+  loadNodeRuntime,
+} from '../../../../dev/platform/node/nodeLocalModel';
 import manifest from '../../../assets/model/manifest.json';
 import type {ModelCategory} from '../../../platform/localModel';
 import {TimeoutError} from '../../../utils/withTimeout';
@@ -12,7 +16,12 @@ import {EMBEDDING_TIMEOUT_MS} from './encoder';
 
 const runtime = loadNodeRuntime(MODEL_PATH);
 const model = createLocalModel(() => runtime);
-const CATEGORIES: ModelCategory[] = DEFAULT_CATEGORIES.map(({key, name}, id) => ({id, key, name, confirmedPayees: []}));
+const CATEGORIES: ModelCategory[] = DEFAULT_CATEGORIES.map(({key, name}, id) => ({
+  id,
+  key,
+  name,
+  confirmedPayees: [],
+}));
 
 function changeCategory(key: string, changes: Partial<ModelCategory>) {
   return CATEGORIES.map(category => (category.key === key ? {...category, ...changes} : category));
@@ -30,7 +39,9 @@ async function classify(payee: string, categories = CATEGORIES, direction?: 'in'
 test('the manifest describes the bundled file', () => {
   const bytes = readFileSync(MODEL_PATH);
 
-  expect(createHash('sha256').update(bytes).digest('hex')).toMatch(new RegExp(`^${manifest.version}`));
+  expect(createHash('sha256').update(bytes).digest('hex')).toMatch(
+    new RegExp(`^${manifest.version}`),
+  );
   expect(bytes.length).toBe(manifest.byteCount);
   expect(bytes.length).toBeLessThanOrEqual(15_000_000);
 });
@@ -49,6 +60,8 @@ describe('classify', () => {
     ['TIM HORTONS #2207', 'Meals'],
     ['GOOGLE *ADS8841', 'Advertising'],
     ['DD HISCOX 44712', 'Insurance'],
+    ['VODAFONE LTD', 'Phone and internet'],
+    ['STARBUCKS STORE 1234 SEATTLE WA', 'Meals'],
   ])('is confident that the known business in %p is %s', async (payee, name) => {
     const result = await classify(payee);
 
@@ -66,7 +79,9 @@ describe('classify', () => {
   });
 
   test('names the known business that decided', async () => {
-    expect((await classify('POS Home Depot #7013')).influences).toEqual(['“Home Depot” is a known business: hardware store.']);
+    expect((await classify('POS Home Depot #7013')).influences).toEqual([
+      '“Home Depot” is a known business: hardware store.',
+    ]);
   });
 
   test('names the word that decided', async () => {
@@ -89,9 +104,12 @@ describe('classify', () => {
     expect(await model.classify('40318265 / 0042', CATEGORIES)).toBeNull();
   });
 
-  test.each(['x '.repeat(5000), '東京'.repeat(500), 'ﷺ'.repeat(300)])('accepts a text longer than its context (%#)', async payee => {
-    expect((await classify(payee)).confidence).toBeLessThan(AUTO_APPLY_CONFIDENCE);
-  });
+  test.each(['x '.repeat(5000), '東京'.repeat(500), 'ﷺ'.repeat(300)])(
+    'accepts a text longer than its context (%#)',
+    async payee => {
+      expect((await classify(payee)).confidence).toBeLessThan(AUTO_APPLY_CONFIDENCE);
+    },
+  );
 
   test('proposes Sales for money in from an unknown name, for the user to confirm', async () => {
     const result = await classify('J WHITFIELD', CATEGORIES, 'in');
@@ -100,8 +118,16 @@ describe('classify', () => {
     expect(result.confidence).toBeLessThan(AUTO_APPLY_CONFIDENCE);
   });
 
+  test('does not take a bare deposit for a sale without review', async () => {
+    expect((await classify('DEPOSIT', CATEGORIES, 'in')).confidence).toBeLessThan(
+      AUTO_APPLY_CONFIDENCE,
+    );
+  });
+
   test('follows a default category through a rename', async () => {
-    expect((await classify('ESSO 1187', changeCategory('vehicle', {name: 'Van costs'}))).name).toBe('Van costs');
+    expect((await classify('ESSO 1187', changeCategory('vehicle', {name: 'Van costs'}))).name).toBe(
+      'Van costs',
+    );
   });
 
   test('does not pass the confidence of an archived category on to another', async () => {
@@ -132,7 +158,9 @@ describe('classify', () => {
   test('does not apply a category without review because of one confirmation', async () => {
     const categories = changeCategory('meals', {confirmedPayees: ['Shell']});
 
-    expect((await classify('ESSO 1187', categories)).confidence).toBeLessThan(AUTO_APPLY_CONFIDENCE);
+    expect((await classify('ESSO 1187', categories)).confidence).toBeLessThan(
+      AUTO_APPLY_CONFIDENCE,
+    );
   });
 
   test('does not take two unknown names to resemble each other', async () => {
@@ -153,11 +181,16 @@ describe('failures', () => {
   afterEach(() => jest.useRealTimers());
 
   test('rejects when the file is missing', async () => {
-    await expect(createNodeLocalModel(`${MODEL_PATH}.missing`).load()).rejects.toThrow('llama.node exited');
+    await expect(createNodeLocalModel(`${MODEL_PATH}.missing`).load()).rejects.toThrow(
+      'llama.node exited',
+    );
   });
 
   test('loads again after a failed load', async () => {
-    const loadRuntime = jest.fn().mockRejectedValueOnce(new Error('Out of memory')).mockReturnValue(runtime);
+    const loadRuntime = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('Out of memory'))
+      .mockReturnValue(runtime);
     const retryingModel = createLocalModel(loadRuntime);
     await retryingModel.load().catch(() => {});
 
@@ -169,7 +202,9 @@ describe('failures', () => {
     ['embedding', async () => ({embed: () => new Promise<never>(() => {})}), EMBEDDING_TIMEOUT_MS],
   ])('rejects when the %s takes too long', async (_, loadRuntime, timeoutMs) => {
     jest.useFakeTimers();
-    const result = createLocalModel(loadRuntime).classify('Shell', CATEGORIES).catch(error => error);
+    const result = createLocalModel(loadRuntime)
+      .classify('Shell', CATEGORIES)
+      .catch(error => error);
 
     await jest.advanceTimersByTimeAsync(timeoutMs);
 

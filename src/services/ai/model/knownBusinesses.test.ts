@@ -14,6 +14,8 @@ test.each([
   ['COSTCO GAS W1261', 'fuel'],
   ['CARD PAYMENT TO SHELL 0412 LEEDS', 'fuel'],
   ['SHELL BEACH CAFE', undefined],
+  ['SQ *COSTCO LEEDS', 'food wholesale'],
+  ['CAFE AT COSTCO', undefined],
   ['THE', undefined],
 ])('finds in %p the kind %p', (payee, kind) => {
   expect(findBusiness(payee)?.kind).toBe(kind);

@@ -2,14 +2,16 @@ import {parsePayee} from '../../../utils/payee';
 import {Word, splitWords} from './modelText';
 
 const MAX_NAME_WORD_COUNT = 6;
-const OPTIONAL_WORDS = new Set(['the', 'and']);
+/** A shorter one-word name matches by accident too often, unless it starts the payee's name. */
+const MIN_INNER_WORD_LENGTH = 9;
+export const OPTIONAL_WORDS = new Set(['the', 'and']);
 
 /** One entry of knownBusinesses.json. Names are `getBusinessKey` results, separated by spaces. */
 export interface BusinessGroup {
   /** What the businesses sell or do: "fuel", "hotel". */
   kind: string;
   categoryKey: string;
-  /** Identify the business wherever they occur in a payee. */
+  /** Identify the business also among other words. */
   names: string;
   /** Are also ordinary words ("shell", "target"), so they count only as a payee's whole name. */
   ambiguousNames: string;
@@ -50,17 +52,18 @@ function lookUpName(index: Map<string, BusinessGroup>, words: Word[]): KnownBusi
     : null;
 }
 
-/** Returns the words of `payee` from the end of the bank's boilerplate to the first number. */
-function selectNameWords(payee: string, words: Word[]): Word[] {
+/** Returns the index of the first word after the bank's and the payment processor's boilerplate. */
+function findNameStart(payee: string, words: Word[]): number {
   const [firstWord] = splitWords(parsePayee(payee).displayPayee);
-  const remainingWords = words.slice(
-    Math.max(
-      words.findIndex(word => word.key === firstWord?.key),
-      0,
-    ),
+  return Math.max(
+    words.findIndex(word => word.key === firstWord?.key),
+    0,
   );
-  const lastIndex = remainingWords.findIndex(word => word.isBeforeNumber);
-  return lastIndex < 0 ? remainingWords : remainingWords.slice(0, lastIndex + 1);
+}
+
+function selectWordsBeforeNumber(words: Word[]): Word[] {
+  const lastIndex = words.findIndex(word => word.isBeforeNumber);
+  return lastIndex < 0 ? words : words.slice(0, lastIndex + 1);
 }
 
 /** Returns a function that finds the first, and then longest, known business in a payee. */
@@ -71,14 +74,18 @@ export function createBusinessFinder(
   const ambiguousNames = indexGroups(groups, 'ambiguousNames');
   return payee => {
     const words = splitWords(payee);
+    const nameStart = findNameStart(payee, words);
     for (let start = 0; start < words.length; start++) {
-      for (let end = Math.min(start + MAX_NAME_WORD_COUNT, words.length); end > start; end--) {
+      const isSingleWordAllowed =
+        start === nameStart || words[start]!.key.length >= MIN_INNER_WORD_LENGTH;
+      const minEnd = start + (isSingleWordAllowed ? 1 : 2);
+      for (let end = Math.min(start + MAX_NAME_WORD_COUNT, words.length); end >= minEnd; end--) {
         const business = lookUpName(names, words.slice(start, end));
         if (business) {
           return business;
         }
       }
     }
-    return lookUpName(ambiguousNames, selectNameWords(payee, words));
+    return lookUpName(ambiguousNames, selectWordsBeforeNumber(words.slice(nameStart)));
   };
 }

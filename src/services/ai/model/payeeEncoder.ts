@@ -1,23 +1,21 @@
 // The model's side of the score: what a payee says about the default categories.
 import type {Direction} from '../../../types';
-import {CategoryKey, DEFAULT_CATEGORIES} from '../../setup/defaultCategories';
+import {CATEGORY_KEYS, Probabilities, calibrateLogits} from './calibration';
 import {Encoder, encodeAll} from './encoder';
-import {BusinessGroup, KnownBusiness, createBusinessFinder} from './knownBusinesses';
+import {
+  BusinessGroup,
+  KnownBusiness,
+  OPTIONAL_WORDS,
+  createBusinessFinder,
+} from './knownBusinesses';
 import {LOGIT_SCALE, NEUTRAL_LABEL, getLabelToken} from './modelLayout';
 import {normaliseText, splitWords} from './modelText';
 import {Vector, calculateDotProduct, calculateSoftmax, removeComponent} from './vectors';
 
-/** Calibrated on real card descriptors, which are less clear than the training examples. */
-const TEMPERATURE = 1;
-const KNOWN_BUSINESS_LOGIT = 1;
-/** The model does not see the direction, so these logits supply its prior. */
-const DIRECTION_LOGITS: Record<Direction, Partial<Record<CategoryKey, number>>> = {
-  in: {sales: 4, otherIncome: 2, drawings: -4},
-  out: {sales: -4, otherIncome: -4, contributions: -4},
-};
 /** A word is named as an influence when it alone gives the category this probability. */
-const MIN_WORD_PROBABILITY = 0.35;
-const MAX_EXPLAINED_WORD_COUNT = 6;
+const MIN_WORD_PROBABILITY = 0.4;
+const MAX_EXAMINED_WORD_COUNT = 10;
+const MAX_INFLUENTIAL_WORD_COUNT = 2;
 
 export interface EncodedPayee {
   vector: Vector;
@@ -29,8 +27,7 @@ export interface EncodedPayee {
 export interface PayeeEncoder {
   /** Resolves null for a payee without words. */
   encodePayee(payee: string): Promise<EncodedPayee | null>;
-  /** Returns the probability of each default category by key. They add up to 1. */
-  getProbabilities(payee: EncodedPayee, direction: Direction): Map<string | null, number>;
+  getProbabilities(payee: EncodedPayee, direction: Direction): Probabilities;
   /** Returns the words of `payee` that point to the default category `categoryKey`. */
   findInfluentialWords(payee: string, categoryKey: string): Promise<string[]>;
 }
@@ -40,20 +37,22 @@ export async function createPayeeEncoder(
   businessGroups: BusinessGroup[],
 ): Promise<PayeeEncoder> {
   const findBusiness = createBusinessFinder(businessGroups);
-  const keys = DEFAULT_CATEGORIES.map(category => category.key);
-  const labelVectors = await encodeAll(encode, keys.map(getLabelToken));
+  const labelVectors = await encodeAll(encode, CATEGORY_KEYS.map(getLabelToken));
   const neutralVector = await encode(getLabelToken(NEUTRAL_LABEL));
 
-  function calculateProbabilities(
-    vector: Vector,
-    getPriorLogit: (key: CategoryKey) => number,
-  ): Map<string | null, number> {
-    const logits = keys.map(
-      (key, index) =>
-        (calculateDotProduct(vector, labelVectors[index]!) * LOGIT_SCALE) / TEMPERATURE +
-        getPriorLogit(key),
-    );
-    return new Map(calculateSoftmax(logits).map((value, index) => [keys[index]!, value]));
+  function calculateLogits(vector: Vector): number[] {
+    return labelVectors.map(label => calculateDotProduct(vector, label) * LOGIT_SCALE);
+  }
+
+  /** Caches by word, because a statement repeats the bank's own words in most of its payees. */
+  const probabilitiesByWordVector = new WeakMap<Vector, number[]>();
+
+  async function getWordProbability(word: string, categoryKey: string): Promise<number> {
+    const vector = await encode(word);
+    const probabilities =
+      probabilitiesByWordVector.get(vector) ?? calculateSoftmax(calculateLogits(vector));
+    probabilitiesByWordVector.set(vector, probabilities);
+    return probabilities[CATEGORY_KEYS.findIndex(key => key === categoryKey)] ?? 0;
   }
 
   return {
@@ -67,25 +66,19 @@ export async function createPayeeEncoder(
       return {vector, meaning: removeComponent(vector, neutralVector), business};
     },
     getProbabilities: ({vector, business}, direction) =>
-      calculateProbabilities(
-        vector,
-        key =>
-          (DIRECTION_LOGITS[direction][key] ?? 0) +
-          (key === business?.categoryKey ? KNOWN_BUSINESS_LOGIT : 0),
-      ),
+      calibrateLogits(calculateLogits(vector), direction, business?.categoryKey),
     async findInfluentialWords(payee, categoryKey) {
-      const words = splitWords(payee).slice(0, MAX_EXPLAINED_WORD_COUNT);
-      const vectors = await encodeAll(
-        encode,
-        words.map(word => word.key),
-      );
-      const probabilities = vectors.map(vector =>
-        calculateProbabilities(vector, () => 0).get(categoryKey),
-      );
-      const influentialWords = words.filter(
-        (_, index) => (probabilities[index] ?? 0) >= MIN_WORD_PROBABILITY,
-      );
-      return [...new Set(influentialWords.map(word => word.text))];
+      const probabilitiesByWord = new Map<string, number>();
+      for (const {text, key} of splitWords(payee).slice(0, MAX_EXAMINED_WORD_COUNT)) {
+        if (!OPTIONAL_WORDS.has(key)) {
+          probabilitiesByWord.set(text, await getWordProbability(key, categoryKey));
+        }
+      }
+      return [...probabilitiesByWord]
+        .filter(([, probability]) => probability >= MIN_WORD_PROBABILITY)
+        .sort(([, left], [, right]) => right - left)
+        .slice(0, MAX_INFLUENTIAL_WORD_COUNT)
+        .map(([text]) => text);
     },
   };
 }

@@ -29,9 +29,14 @@ export function createRequestBody(
   {vendorId, modelName}: Omit<Provider, 'apiKey'>,
 ): object {
   const message = {role: 'user', content: JSON.stringify({payee, categories: categoryNames})};
-  return VENDORS[vendorId].protocol === 'messages'
+  const {protocol, requestOptions} = VENDORS[vendorId];
+  return protocol === 'messages'
     ? {model: modelName, max_tokens: MAX_REPLY_TOKENS, system: INSTRUCTION, messages: [message]}
-    : {model: modelName, messages: [{role: 'system', content: INSTRUCTION}, message]};
+    : {
+        model: modelName,
+        ...requestOptions,
+        messages: [{role: 'system', content: INSTRUCTION}, message],
+      };
 }
 
 export function createRequestHeaders({vendorId, apiKey}: Provider): Record<string, string> {

@@ -6,6 +6,8 @@ export interface Vendor {
   protocol: 'chatCompletions' | 'messages';
   url: string;
   defaultModelName: string;
+  /** Further fields of the request body. */
+  requestOptions?: object;
   keyPattern: RegExp;
 }
 
@@ -35,7 +37,9 @@ export const VENDORS: Record<VendorId, Vendor> = {
     name: 'DeepSeek',
     protocol: 'chatCompletions',
     url: 'https://api.deepseek.com/chat/completions',
-    defaultModelName: 'deepseek-v4-flash',
+    defaultModelName: 'deepseek-flash',
+    // Its default, long reasoning, can outlast the timeout.
+    requestOptions: {thinking: {type: 'disabled'}},
     keyPattern: /^sk-[0-9a-f]{32}$/,
   },
   openrouter: {
