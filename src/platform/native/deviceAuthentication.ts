@@ -5,10 +5,13 @@ import type {DeviceAuthentication} from '../deviceAuthentication';
 
 const STRONGEST_BLUR = 1;
 
-function hideContent(): Promise<void> {
-  return Platform.OS === 'ios'
-    ? ScreenCapture.enableAppSwitcherProtectionAsync(STRONGEST_BLUR)
-    : ScreenCapture.preventScreenCaptureAsync();
+async function hideContent(): Promise<void> {
+  if (Platform.OS === 'ios') {
+    return ScreenCapture.enableAppSwitcherProtectionAsync(STRONGEST_BLUR);
+  }
+  // The library ignores a repeated request, although a new activity's window needs the flag again.
+  await ScreenCapture.allowScreenCaptureAsync();
+  await ScreenCapture.preventScreenCaptureAsync();
 }
 
 function showContent(): Promise<void> {

@@ -1,7 +1,7 @@
 import {Linking} from 'react-native';
 import type {IncomingFiles} from '../incomingFiles';
 import {receiveFile} from './documentPicker';
-import {getUriFileName} from './paths';
+import {parseIncomingUrl} from './paths';
 
 /** Linking reports "Open with" on both phones; MainActivity turns an Android share into one. */
 export function createNativeIncomingFiles(): IncomingFiles {
@@ -10,7 +10,8 @@ export function createNativeIncomingFiles(): IncomingFiles {
     subscribe(onFile, onError) {
       async function receiveUrl(url: string | null): Promise<void> {
         if (url !== null && /^(file|content):/.test(url)) {
-          onFile(await receiveFile(url, getUriFileName(url)));
+          const {uri, name} = parseIncomingUrl(url);
+          onFile(await receiveFile(uri, name));
         }
       }
 

@@ -1,19 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {getCalendars, getLocales} from 'expo-localization';
-import {getUncompressedSize, unzip} from 'react-native-zip-archive';
 import type {DevicePlatform} from '..';
 import {systemClock} from '../clock';
 import type {DeviceLocale} from '../locale';
 import {createNativeAiCapabilities} from './aiCapabilities';
 import {loadSvgChartSurface} from './charts';
-import {nativeContacts} from './contacts';
 import {nativeDeviceAuthentication} from './deviceAuthentication';
 import {nativeDocumentPicker} from './documentPicker';
-import {getAbsolutePath, nativeFileStore} from './fileStore';
+import {nativeFileStore} from './fileStore';
 import {createNativeIncomingFiles} from './incomingFiles';
-import {nativePdf} from './pdf';
-import {createNativeReceiptCapabilities} from './receiptCapabilities';
-import {nativeSharing} from './sharing';
 import {nativeSqlite} from './sqlite';
 
 /** expo-localization numbers the weekdays from 1 for Sunday. */
@@ -34,24 +29,40 @@ function getDeviceLocale(): DeviceLocale {
 export function createNativePlatform(): DevicePlatform {
   return {
     ...createNativeAiCapabilities(),
-    ...createNativeReceiptCapabilities(),
     charts: {loadSurface: loadSvgChartSurface},
     clock: systemClock,
-    contacts: nativeContacts,
     deviceAuthentication: nativeDeviceAuthentication,
     documentPicker: nativeDocumentPicker,
     files: nativeFileStore,
     incomingFiles: createNativeIncomingFiles(),
     locale: getDeviceLocale(),
-    pdf: nativePdf,
     preferences: AsyncStorage,
-    sharing: nativeSharing,
     sqlite: nativeSqlite,
-    zipExtractor: {
-      getExtractedSize: archivePath => getUncompressedSize(getAbsolutePath(archivePath)),
-      async extract(archivePath, outputDirectory) {
-        await unzip(getAbsolutePath(archivePath), getAbsolutePath(outputDirectory));
-      },
+    // Metro evaluates a static import at start-up; these libraries wait for their first use.
+    get camera() {
+      return (require('./camera') as typeof import('./camera')).nativeCamera;
+    },
+    get contacts() {
+      return (require('./contacts') as typeof import('./contacts')).nativeContacts;
+    },
+    get imageEditor() {
+      return (require('./imageEditor') as typeof import('./imageEditor')).nativeImageEditor;
+    },
+    get imagePicker() {
+      return (require('./imagePicker') as typeof import('./imagePicker')).nativeImagePicker;
+    },
+    get pdf() {
+      return (require('./pdf') as typeof import('./pdf')).nativePdf;
+    },
+    get sharing() {
+      return (require('./sharing') as typeof import('./sharing')).nativeSharing;
+    },
+    get textRecogniser() {
+      return (require('./textRecogniser') as typeof import('./textRecogniser'))
+        .nativeTextRecogniser;
+    },
+    get zipExtractor() {
+      return (require('./zipExtractor') as typeof import('./zipExtractor')).nativeZipExtractor;
     },
   };
 }

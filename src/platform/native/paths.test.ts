@@ -1,4 +1,4 @@
-import {convertPathToUri, convertUriToPath, getUriFileName, resolvePath} from './paths';
+import {convertPathToUri, convertUriToPath, parseIncomingUrl, resolvePath} from './paths';
 
 const roots = {data: '/data', cache: '/caches'};
 
@@ -19,8 +19,15 @@ test('a path with spaces, "%" and "#" survives conversion to a URI and back', ()
   expect(convertUriToPath(convertPathToUri(path))).toBe(path);
 });
 
-test('takes the file name from a content URI', () => {
-  expect(getUriFileName('content://documents/primary%3ADownload%2Fmarch%20.csv?x=1')).toBe(
-    'march .csv',
-  );
+test('takes the name of an incoming file from the fragment', () => {
+  expect(parseIncomingUrl('content://downloads/msf%3A12#March%20%231.csv')).toEqual({
+    uri: 'content://downloads/msf%3A12',
+    name: 'March #1.csv',
+  });
+});
+
+test('takes the name from the path when the URL has no fragment', () => {
+  const {name} = parseIncomingUrl('content://documents/primary%3ADownload%2Fmarch%20.csv?x=1');
+
+  expect(name).toBe('march .csv');
 });

@@ -30,8 +30,15 @@ export function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 
-/** Returns the last segment of a file or content URI, without a document provider's prefix. */
-export function getUriFileName(uri: string): string {
+/**
+ * Splits the URL of an incoming file into its URI and its name. The name is the fragment, which
+ * MainActivity adds, or else the last path segment without a document provider's prefix.
+ */
+export function parseIncomingUrl(url: string): {uri: string; name: string} {
+  const [uri = '', fragment] = url.split('#');
   const [path = ''] = uri.split('?');
-  return decodeURIComponent(path).split(/[/:]/).pop() ?? '';
+  const name = fragment
+    ? decodeURIComponent(fragment)
+    : decodeURIComponent(path).split(/[/:]/).pop();
+  return {uri, name: name ?? ''};
 }

@@ -39,7 +39,7 @@
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
       </intent-filter>
-      <!-- Statements and backups. Mail apps label OFX and QIF files as octet streams. -->
+      <!-- Statements and backups. Mail often labels OFX and QIF as octet streams, and CSV as Excel. -->
       <intent-filter>
         <action android:name="android.intent.action.VIEW" />
         <action android:name="android.intent.action.SEND" />
@@ -48,6 +48,7 @@
         <data android:mimeType="text/comma-separated-values" />
         <data android:mimeType="text/tab-separated-values" />
         <data android:mimeType="application/csv" />
+        <data android:mimeType="application/vnd.ms-excel" />
         <data android:mimeType="application/ofx" />
         <data android:mimeType="application/x-ofx" />
         <data android:mimeType="application/vnd.intu.qfx" />
