@@ -57,7 +57,13 @@ export function AppCalendar({
           color="accent"
           onPress={() => moveMonth(-1)}
         />
-        <AppText variant="strong" role="heading" color="accent" align="center" style={styles.cell}>
+        <AppText
+          variant="strong"
+          role="heading"
+          color="accent"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.cell}>
           {formatDate(month, 'monthYear')}
         </AppText>
         <IconButton

@@ -51,11 +51,12 @@ function ConfirmDialog(props: Confirmation & {onClose: (isConfirmed: boolean) =>
 
 /** Returns a function that asks the user a question, and resolves whether they confirmed. */
 export function useConfirmation(): (confirmation: Confirmation) => Promise<boolean> {
-  const showOverlay = useOverlay();
+  const {showModal} = useOverlay();
   return useCallback(
-    confirmation =>
-      showOverlay<boolean>(close => <ConfirmDialog {...confirmation} onClose={close} />),
-    [showOverlay],
+    async confirmation =>
+      (await showModal<boolean>(close => <ConfirmDialog {...confirmation} onClose={close} />)) ??
+      false,
+    [showModal],
   );
 }
 

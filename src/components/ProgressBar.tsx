@@ -15,6 +15,7 @@ export function ProgressBar({fraction, label, color}: ProgressBarProps): ReactNo
   const percent = Math.round(100 * Math.min(1, Math.max(0, fraction)));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

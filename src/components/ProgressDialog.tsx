@@ -1,6 +1,7 @@
 import {ReactNode, useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useOverlay} from '../context/OverlayContext';
+import {useBackButton} from '../context/useBackButton';
 import {createThemedStyles} from '../theme';
 import type {ProgressOptions} from '../utils/progress';
 import {AppButton} from './AppButton';
@@ -23,11 +24,14 @@ function ProgressDialog({title, connect, onCancel}: ProgressDialogProps): ReactN
   const [fraction, setFraction] = useState(0);
 
   useEffect(() => connect(setFraction), [connect]);
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(onCancel);
 
   return (
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       style={[StyleSheet.absoluteFill, styles.scrim]}>
       <View style={[dialogStyles.dialog, styles.dialog]}>
@@ -43,7 +47,7 @@ function ProgressDialog({title, connect, onCancel}: ProgressDialogProps): ReactN
 
 /** Returns a function that runs a long operation behind a dialog with progress and Cancel. */
 export function useProgressDialog(): <T>(title: string, operation: Operation<T>) => Promise<T> {
-  const showOverlay = useOverlay();
+  const {showOverlay} = useOverlay();
   return async function runWithProgress<T>(title: string, operation: Operation<T>) {
     const controller = new AbortController();
     let showFraction: ((fraction: number) => void) | undefined;

@@ -32,6 +32,7 @@ export function Screen({title, actions = [], footer, children}: ScreenProps): Re
           role="heading"
           color="onPrimary"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
           style={styles.title}>
           {title}
         </AppText>
@@ -49,7 +50,10 @@ export function Screen({title, actions = [], footer, children}: ScreenProps): Re
 export function ScrollScreen({children, ...props}: ScreenProps): ReactNode {
   return (
     <Screen {...props}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyles.column}>
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyles.column}>
         {children}
       </ScrollView>
     </Screen>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../theme';
+import {useIsLargeText} from './useIsLargeText';
 
 /** The footer's height without the safe area, at the default text size. */
 export const FOOTER_HEIGHT = 72;
@@ -11,11 +12,12 @@ export const FOOTER_HEIGHT = 72;
 export function ScreenFooter({children}: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isFragment = isValidElement<PropsWithChildren>(children) && children.type === Fragment;
   const buttons = Children.toArray(isFragment ? children.props.children : children);
   return (
     <KeyboardStickyView offset={{opened: bottom}}>
-      <View style={[styles.footer, {paddingBottom: bottom + 12}]}>
+      <View style={[styles.footer, isLargeText && styles.wrapped, {paddingBottom: bottom + 12}]}>
         {buttons.map((button, index) => (
           <View key={index} style={styles.button}>
             {button}
@@ -37,5 +39,6 @@ const useStyles = createThemedStyles(colors => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.card,
   },
+  wrapped: {flexWrap: 'wrap'},
   button: {flexGrow: 1, flexShrink: 1},
 }));

@@ -12,9 +12,16 @@ interface SearchFieldProps {
   placeholder: string;
   /** Uses the input colour, for a field on a card or in a sheet. */
   isOnCard?: boolean;
+  autoFocus?: boolean;
 }
 
-export function SearchField({value, onChange, placeholder, isOnCard}: SearchFieldProps): ReactNode {
+export function SearchField({
+  value,
+  onChange,
+  placeholder,
+  isOnCard,
+  autoFocus,
+}: SearchFieldProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.field, isOnCard && styles.onCard]}>
@@ -24,6 +31,7 @@ export function SearchField({value, onChange, placeholder, isOnCard}: SearchFiel
         placeholder={placeholder}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -1,5 +1,6 @@
 import {ReactNode, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
 import {navigationRef} from '../navigation/navigationRef';
@@ -35,7 +36,7 @@ function ToastMessage({
     return null;
   }
   return (
-    <View role="alert" aria-live="polite" style={styles.toast}>
+    <View role="alert" style={styles.toast}>
       <Icon
         name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
         size={20}
@@ -68,7 +69,12 @@ export function ToastHost(): ReactNode {
   const clearance = useSyncExternalStore(subscribeToNavigation, isTabShown)
     ? TAB_CLEARANCE
     : FOOTER_CLEARANCE;
-  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + clearance} />;
+  // The library avoids the keyboard only on iOS, and there it would cover the footer above it.
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const bottomOffset = Math.max(bottom + clearance, keyboardHeight + FOOTER_CLEARANCE);
+  return (
+    <Toast config={CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {createThemedStyles, sizes} from '../theme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
+import {describeTab} from './describeTab';
 
 interface TopTabsProps<Value> {
   tabs: {value: Value; label: string}[];
@@ -18,11 +19,12 @@ export function TopTabs<Value extends string>({
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.tabs}>
-      {tabs.map(tab => (
+      {tabs.map((tab, index) => (
         <Touchable
           key={tab.value}
           role="tab"
           aria-selected={tab.value === value}
+          accessibilityValue={describeTab(index, tabs.length)}
           feedback="highlight"
           onPress={() => onChange(tab.value)}
           style={[styles.tab, tab.value === value && styles.selectedTab]}>

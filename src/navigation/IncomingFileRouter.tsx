@@ -4,8 +4,12 @@ import {showErrorToast} from '../components/toast';
 import {useIsSetUp} from '../context/BusinessContext';
 import {usePlatform} from '../context/PlatformContext';
 import type {PickedFile} from '../platform/documentPicker';
-import {classifyFile} from '../services/backup/classifyFile';
 import {navigationRef} from './navigationRef';
+
+/** The backup reader brings in zod, which the start-up does not need. */
+function loadClassifier(): typeof import('../services/backup/classifyFile') {
+  return require('../services/backup/classifyFile');
+}
 
 function showReceiveError(): void {
   showErrorToast('Couldn’t read that file. Save it to your phone, then choose it from here.');
@@ -17,7 +21,7 @@ export function IncomingFileRouter(): null {
   const isSetUp = useIsSetUp();
 
   const openFile = useEffectEvent(async (file: PickedFile) => {
-    const kind = await classifyFile(files, file);
+    const kind = await loadClassifier().classifyFile(files, file);
     if (kind === 'backup') {
       navigationRef.dispatch(StackActions.push('Restore', {file}));
     } else if (!isSetUp) {

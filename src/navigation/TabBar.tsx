@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Icon} from '../components/Icon';
 import {Touchable} from '../components/Touchable';
+import {describeTab} from '../components/describeTab';
 import {createThemedStyles} from '../theme';
 import type {TabDefinition} from './feature';
 
@@ -23,8 +24,8 @@ export function TabBar({
           <Touchable
             key={name}
             role="tab"
-            aria-label={name}
             aria-selected={isActive}
+            accessibilityValue={describeTab(index, tabs.length)}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}>
             <View>

@@ -1,9 +1,10 @@
 import {PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ColorName, sizes} from '../../theme';
 import {AppText} from '../AppText';
 import {Icon, IconName} from '../Icon';
 import {Touchable} from '../Touchable';
+import {useIsLargeText} from '../useIsLargeText';
 
 export interface FieldRowProps extends PropsWithChildren {
   label: string;
@@ -14,12 +15,9 @@ export interface FieldRowProps extends PropsWithChildren {
   accessory?: ReactNode;
 }
 
-/** From this text size on, the label goes above the value. */
-const STACKED_FONT_SCALE = 1.3;
-
 /** One row of a form card: the label, the value as children, and the error below it. */
 export function FieldRow({label, error, hint, accessory, children}: FieldRowProps): ReactNode {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const message = error ?? hint;
   return (
     <View style={styles.container}>

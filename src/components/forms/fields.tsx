@@ -33,6 +33,7 @@ export function TextField<Values extends FieldValues, Output>(
       <AppTextInput
         ref={field.ref}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message}
         value={field.value}
         onChangeText={text => {
           field.onChange(text);

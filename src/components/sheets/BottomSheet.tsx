@@ -58,13 +58,13 @@ export function useBottomSheet(): <T>(
   title: string,
   renderContent: RenderContent<T>,
 ) => Promise<T | undefined> {
-  const showOverlay = useOverlay();
+  const {showModal} = useOverlay();
   return useCallback(
     <T,>(title: string, renderContent: RenderContent<T>) =>
-      showOverlay<T | undefined>(close => (
+      showModal<T | undefined>(close => (
         <BottomSheet title={title} renderContent={renderContent} onClose={close} />
       )),
-    [showOverlay],
+    [showModal],
   );
 }
 

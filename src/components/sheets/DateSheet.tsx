@@ -1,5 +1,5 @@
 import {ReactNode, useState} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useFormatter} from '../../context/BusinessContext';
 import {useToday} from '../../context/PlatformContext';
 import {createThemedStyles, sizes} from '../../theme';
@@ -67,7 +67,9 @@ function RangePicker({initialRange, onChoose}: RangePickerProps): ReactNode {
 
   return (
     <>
-      <DayPicker selection={range} onPressDay={selectDay} />
+      <ScrollView bounces={false}>
+        <DayPicker selection={range} onPressDay={selectDay} />
+      </ScrollView>
       <View style={styles.footer}>
         <AppText variant="caption" align="center">
           {isChoosingEnd ? 'Now tap the last day.' : 'Tap the first day, then the last.'}

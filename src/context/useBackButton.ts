@@ -1,0 +1,16 @@
+import {useEffect, useEffectEvent} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onPress` and does not leave the screen. */
+export function useBackButton(onPress: () => void, isEnabled = true): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (isEnabled && Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        handlePress();
+        return true;
+      });
+      return () => subscription.remove();
+    }
+  }, [isEnabled]);
+}
