@@ -33,6 +33,8 @@ function CameraView({ref, isActive, isTorchOn, onReady, onError}: CameraViewProp
     <VisionCameraView
       style={StyleSheet.absoluteFill}
       device="back"
+      // A phone held flat above a receipt has no reliable device orientation.
+      orientationSource="interface"
       outputs={[photoOutput]}
       isActive={isActive}
       torchMode={hasTorch && isRunning ? torchMode : undefined}
