@@ -8,6 +8,7 @@ import type {ReplySummary} from '../../src/services/assistant/formatAnswer';
 import {EVALUATION_BOOKS} from './assistant/evaluationBooks';
 import type {Case} from './assistant/expectedFigures';
 import {FIRST_QUESTIONS} from './assistant/firstQuestions';
+import {FOURTH_QUESTIONS} from './assistant/fourthQuestions';
 import {SECOND_QUESTIONS} from './assistant/secondQuestions';
 import {THIRD_QUESTIONS} from './assistant/thirdQuestions';
 
@@ -19,6 +20,7 @@ const BATCHES: Record<string, Case[]> = {
   first: FIRST_QUESTIONS,
   second: SECOND_QUESTIONS,
   third: THIRD_QUESTIONS,
+  fourth: FOURTH_QUESTIONS,
 };
 
 function askQuestions(questions: string[]): Result[] {

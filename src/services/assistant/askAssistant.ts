@@ -6,7 +6,6 @@ import type {Answer, Reply} from './answer';
 import {answerQuery} from './answers/answerQuery';
 import {citeName, compose} from './answers/compose';
 import {describeRefusal} from './describeRefusal';
-import {DECLINED_INTENTS} from './intents';
 import {buildQuery} from './parsing/buildQuery';
 import {DeclinedError} from './parsing/declinedError';
 import {parseQuestion} from './parsing/parseQuestion';
@@ -35,9 +34,9 @@ async function loadScanContext(session: Session): Promise<ScanContext> {
   };
 }
 
-/** Declines what the model takes for advice, an instruction or something unrelated. */
+/** Declines what the model takes for a request for advice or for something unrelated. */
 function assertAboutBooks([best]: IntentScore[]): void {
-  const reason = DECLINED_INTENTS.find(intent => intent === best?.intent);
+  const reason = (['advice', 'unrelated'] as const).find(intent => intent === best?.intent);
   if (reason && (best?.confidence ?? 0) >= MIN_REFUSAL_CONFIDENCE) {
     throw new DeclinedError({reason});
   }

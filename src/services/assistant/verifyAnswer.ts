@@ -1,8 +1,9 @@
 // Checks an answer before it is shown. Answers take their figures from SQL totals; here each one is
 // added up again from its entries, which are fetched afresh.
-import {inArray, sql} from 'drizzle-orm';
+import {SQL, inArray, sql} from 'drizzle-orm';
+import {isInList} from '../../database/bulk';
 import type {Session} from '../../database/database';
-import {accounts, postings} from '../../database/schema';
+import {accounts, postings, transactions} from '../../database/schema';
 import {sumBy} from '../../utils/collections';
 import {prorateAmount} from '../../utils/money';
 import {PostingFilter, createPostingCondition} from '../ledger/postingFilter';
@@ -16,11 +17,26 @@ type FetchAmounts = (filter: PostingFilter) => Promise<number[]>;
 const NUMBER =
   /\p{N}|\b(two|three|four|five|six|seven|eight|nine|ten|hundred|thousand|million)\b/iu;
 
+/**
+ * A payee's postings are found from its transactions, which is far quicker than testing each one.
+ * Without the named index, SQLite reads the whole period again for each transaction.
+ */
+function selectPostings(filter: PostingFilter): SQL {
+  const {normPayees, customerIds} = filter;
+  if (normPayees === undefined || customerIds !== undefined) {
+    return sql`${postings} where ${createPostingCondition(filter)}`;
+  }
+  const condition = createPostingCondition({...filter, normPayees: undefined});
+  return sql`${transactions} cross join ${postings} indexed by postings_source
+    on ${postings.sourceId} = ${transactions.id} and ${postings.source} = 'transaction'
+    where ${isInList(transactions.normPayee, normPayees)} and ${condition}`;
+}
+
 /** Returns the amount of each entry of `filter`, as `listLedgerEntries` groups them. */
 async function fetchEntryAmounts(session: Session, filter: PostingFilter): Promise<number[]> {
   const [json] = await session.db.get<[string]>(
     sql`select json_group_array(amount) from (select sum(${postings.amount}) as amount
-      from ${postings} where ${createPostingCondition(filter)}
+      from ${selectPostings(filter)}
       group by ${postings.date}, ${postings.sourceId}, ${postings.source})`,
   );
   return JSON.parse(json);

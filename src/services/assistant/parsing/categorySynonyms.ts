@@ -46,7 +46,7 @@ export const CATEGORY_KEYS_BY_SYNONYM = indexPhrases<CategoryKey>({
   transfer: 'transferred',
   taxPayments: '(vat|gst|sales tax) payment(|s), on tax(|es)',
   loans: 'loan (repayment|repayments|payments), borrowing(|s)',
-  contributions: `contribut(e|ed|ion|ions), (put|paid|invested|invest|injected) (in|into) (the|my|our) (business|company), (i|we) (put|have put) in, capital (|introduced),
+  contributions: `contribut(e|ed|ion|ions), (put|i paid|i pay|invested|invest|injected) (in|into) (the|my|our) (business|company), (i|we) (put|have put) in, capital (|introduced),
     (my|our) own money`,
   drawings: `drawing(|s), draw(|s|n), drew, owner (draw|draws|pay|withdrawals), (pay|paid|paying) (myself|ourselves), ${OWNER_TAKES} (|money|cash) out,
     ${OWNER_TAKES} (|money|cash) (out of|from) (the|my|our) (business|company), ${OWNER_TAKES} (|out) for (myself|ourselves), withdr(aw|awn|ew), personal (withdrawals|drawings|use),

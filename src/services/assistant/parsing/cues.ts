@@ -7,8 +7,8 @@ const PERIOD_UNIT = '(a|per|each|every|an average|a typical|a normal)';
 
 /** Cues that say what is measured, or that any kind of question can have. */
 const MEASURE_PHRASES = {
-  spending: `spending(|s), expense(|s), expensed, cost(|s|ing), outgoing(|s), expenditure(|s), overhead(|s), outlay(|s),
-    outflow(|s), (money|cash) out, (go|goes|went|gone|going|come|comes|came|coming) out, (pay|paid|paying) out, set (me|us) back,
+  spending: `spending(|s), things (i|we) spend, expense(|s), expensed, cost(|s|ing), outgoing(|s), expenditure(|s), overhead(|s), outlay(|s),
+    outflow(|s), (money|cash) out, (go|goes|went|gone|going|come|comes|came|coming) out (|the door), (pay|paid|paying) out, set (me|us) back,
     (shell|shelled|shelling|fork|forked|forking|lay|laid|splash|splashed|dish|dished) out, (cough|coughed) up, blow(|n|ing), blew,
     (burn|burned|burnt|burning) (|through), splurge(|d), expensive, priciest, costliest, dearest, cheapest, cheaper, dearer, pricier, damage,
     money (go|goes|going|went|gone), (went|go|goes|gone) (on|towards), (left|leave|leaving) (the|my|our) (business|account|bank), (charge|charged|charging|bill|billed|invoice|invoiced) (me|us),
@@ -24,7 +24,7 @@ const MEASURE_PHRASES = {
   sales: 'sale(|s), sell, sold, selling',
   profit: `profit(|s|able|ability), net (income|earnings|result), bottom line, loss(|es), lose, lost, losing, surplus, deficit, in the (black|red),
     (break|broke|breaking|broken) even, left over, leftover, clear(|ed), keep, kept, netted, (i|we) net, (come|came) out ahead, (|profit|net) margin(|s),
-    (|left|left over|left with) after (|all) (|my|the|our) (expenses|costs|spending|outgoings|bills|everything), pocket(|ed)`,
+    (|left|left over|left with) after (|all) (|my|the|our) (expenses|costs|spending|outgoings|bills|everything), pocket(|ed), take home (profit|pay)`,
   /** Money that moves from whoever is the subject of the verb. */
   pay: `pay(|s|ing), paid, payment(|s), spend(|s), spent, buy(|s|ing), bought, purchase(|s|d), purchasing, gave, given, (i|we) give,
     (hand|handed) over, (went|gone|go|goes) to, drop(|ped) (on|at), order(|ed|s)`,
@@ -37,7 +37,7 @@ const MEASURE_PHRASES = {
   bankAmount: 'pay(|s), paid, payment(|s), (pay|pays|paid) (|to) (me|us), receive(|d)',
   /** Asks for a balance only when nothing else says what is measured. */
   holding:
-    'how much (|money) (do i have|do we have|have i got|have we got), how much cash, left, remaining, remains, (have|got) any money',
+    'how much (|money) (do i have|do we have|have i got|have we got), how much cash, (|all) (my|our) accounts, all accounts, (have|got) any money',
   collect: 'collect(|s|ed|ing)',
   make: 'make(|s), made, making',
   entry: `transaction(|s), payment(|s), purchase(|s), expense(|s), deposit(|s), sale, charge(|s), bill(|s), invoice(|s), entry, entries, item(|s),
@@ -67,8 +67,9 @@ const SHAPE_PHRASES = {
     heaviest, maximum, max, bulk, mostly, rank(|ed|ing), number one, most valuable, (largest|biggest|highest) (amount|amounts|sum|sums), (get|gets|got|getting) (most|the most|all) of (my|our) money, main (expenses|outgoings), large, big, (eat|eats|eating|ate) (|up)`,
   least:
     'least, smallest, lowest, worst, cheapest, quietest, slowest, weakest, minimum, (smallest|lowest) (amount|sum)',
+  remaining: 'left, remaining, remains',
   oldest: 'oldest, longest',
-  categoryGroup: `categor(y|ies), area(|s), (type|types|kind|kinds|sort) of, head(|ing|ings), source(|s), stream(|s), main (expenses|outgoings),
+  categoryGroup: `categor(y|ies), area(|s), (type|types|kind|kinds|sort) of, head(|ing|ings), source(|s), stream(|s), things (i|we) spend, main (expenses|outgoings),
     (by|per|each|every) (category|type)`,
   payeeGroup: `supplier(|s), merchant(|s), vendor(|s), payee(|s), shop(|s), store(|s), retailer(|s), (which|what) company, companies, places, businesses,
     (by|per|each|every) (supplier|merchant|vendor|payee)`,
@@ -80,7 +81,7 @@ const SHAPE_PHRASES = {
   average: `average(|s|d), averaging, avg, mean, typical(|ly), usual(|ly), normal(|ly), tend to, per (transaction|payment|visit|trip|invoice|purchase|order|sale), (an average|a typical|a normal) (day|week|month|quarter|year), burn rate`,
   perDay: `${PERIOD_UNIT} day, daily`,
   perWeek: `${PERIOD_UNIT} week, weekly`,
-  perMonth: `${PERIOD_UNIT} month, monthly`,
+  perMonth: `${PERIOD_UNIT} month, on a monthly basis, monthly`,
   perQuarter: `${PERIOD_UNIT} quarter, quarterly`,
   perYear: `${PERIOD_UNIT} year, yearly, annual(|ly), per annum`,
   count: 'how many, how often, number of, count',
@@ -89,7 +90,7 @@ const SHAPE_PHRASES = {
   /** No period, so it fits only the answers that choose one themselves. */
   recently: 'recent(|ly), lately',
   when: 'when',
-  compare: `compar(e|es|ed|ing|ison), vs, v, versus, against, than, difference, differ(|s|ent), (stack|stacks|stacked) up, side by side, relative to,
+  compare: `compar(e|es|ed|ing|ison), vs, v, versus, against, than, difference, gap, differ(|s|ent), (stack|stacks|stacked) up, side by side, relative to,
     (up|down) (on|from), (than|vs|versus|to|with|against) last,    (month|year) (on|over) (month|year), yoy`,
   yearOnYear: 'year (on|over) year, yoy',
   movement: `more, less, higher, lower, bigger, smaller, better, worse, cheaper, dearer, pricier, (go|goes|gone|going|went) (up|down), up or down, (raised|raise|hiked|upped) (its|their|the) price(|s),
@@ -100,13 +101,13 @@ const SHAPE_PHRASES = {
   upOrDown: 'up, down',
   why: `why, how come, caus(e|es|ed|ing), dr(ove|ive|ives|iving|iven|iver|ivers), reason(|s), what happened (to|with), what (|has) changed,
     (accounts|accounted) for, explains, responsible for, pushed, what made`,
-  recurring: `recurring, recur(|s), reoccurring, regular(|ly|s), repeat(|s|ed|ing), subscription(|s), subs, subscribed, direct debit(|s), standing order(|s), ongoing, membership(|s), (fixed|standing) (costs|charges|payments|expenses), auto (renew|renewing|renewals), automatic payments, keep(|s) (charging|billing) (me|us)`,
+  recurring: `recurring, recur(|s), reoccurring, regular(|ly|s), on a (regular|recurring) basis, repeat(|s|ed|ing), subscription(|s), subs, subscribed, direct debit(|s), standing order(|s), ongoing, membership(|s), (fixed|standing) (costs|charges|payments|expenses), auto (renew|renewing|renewals), automatic payments, keep(|s) (charging|billing) (me|us)`,
   price: 'price(|s), pricing, (raised|raise|hiked|upped) (its|their|the) price(|s)',
   unusual: `unusual(|ly), odd(|ities), strange, weird, suspicious, unexpected(|ly), abnormal(|ly), anomal(y|ies|ous), outlier(|s), surpris(e|es|ing), irregular(|ities),
     out of (the ordinary|line|place|character), (stand|stands|stood|stick|sticks|jump|jumps) out, (look|looks|seem|seems) (off|wrong|funny), fishy, dodgy, atypical, red flags, spikes, (|i should|we should) (be worried|be concerned|worry) about, (worrying|alarming|concerning|peculiar|uncommon|exceptional|erratic), not normal, than (usual|normal)`,
   summary: `summar(y|ise|ize|ised), overview, recap, rundown, run down, snapshot, roundup, round up, review, highlights, sum up, (big|overall) picture, at a glance, lowdown,
     how (am i|are we|is business|is the business|is my business|are things) (doing|going|looking|getting on), how did (i|we|business|the business|things) (do|go|get on),
-    perform(|ed|ing|ance), pl, pnl, p and l, profit and loss, key (figures|numbers), in and out, ins and outs, (bring|catch|fill) me (up|in), digest, health, what (happened|went on), (going|getting) on, far(e|ed|ing), verdict, wrap up, (do|doing|did) (well|ok|okay|badly), state of (play|the books), how (was|is) (business|trade),
+    perform(|ed|ing|ance), pl, pnl, p and l, profit and loss, (key|headline) (figures|numbers), headlines, in and out, ins and outs, (bring|catch|fill) me (up|in), digest, health, what (happened|went on), (going|getting) on, far(e|ed|ing), verdict, wrap up, (do|doing|did) (well|ok|okay|badly), state of (play|the books), how (was|is) (business|trade),
     money in (and|vs|versus) (|money) out`,
   breakdown: `breakdown, (break|broken|breaking) (|it|that|this|them) down, break, itemi(se|ze|sed|zed), split, explain, (make|makes|made|making) up, makeup, consist(|s|ed), composed, composition,
     comprise(|s|d), (included|includes), (go|goes|went) into, calculated, worked out, arrive(|d) at, detail(|s|ed), (come|comes|came|coming) from, made of, (walk|talk|take) me through, (is|was|lies) behind the, distribut(ed|ion), divided, allocated, components,
@@ -115,11 +116,11 @@ const SHAPE_PHRASES = {
     on hand, available, to (play|work) with, in the (kitty|pot|coffers), liquidity, solvent, overdrawn, overdraft, sitting, (is|was) left in`,
   owed: `owe(|s|d), owing, outstanding, unpaid, receivable(|s), accounts receivable, debtor(|s), aged, ageing, aging, unsettled, uncollected, open invoice(|s),
     (not|never) (|yet|been|yet been) (paid|settled) (|me|us), (yet|still|left|needs|need|has|have) to (pay|be paid|come in|collect|settle) (|me|us),
-    (waiting|wait) (|on|for) (|to be paid|payment), awaiting (|payment), (|i need to|we need to|should i|should we) chas(e|ing) (|up), settled (|up), pending, (expecting|expect) (from|to receive|to be paid), (money|cash) (|still) to come, in debt to (me|us), (tied|locked) up, due (|in), still open`,
+    (waiting|wait) (|on|for) (|to be paid|payment), awaiting (|payment), (|i need to|we need to|should i|should we|should i be) chas(e|ing) (|up), (|all) paid up, settled (|up), pending, (expecting|expect) (from|to receive|to be paid), (money|cash) (|still) to come, in debt to (me|us), (tied|locked) up, due (|in), still open`,
   due: 'due (|in)',
   payable:
     '(i|we) (|still|currently) owe, payable, creditor(|s), liability, (i|we) (|need|have) to pay, (owed|due) to (hmrc|the taxman), (i|we) owe (|to) (hmrc|the taxman), (unpaid|outstanding|overdue) bills, (vat|gst|tax) bill',
-  late: `late, (|i need to|we need to|should i|should we) chas(e|ing) (|up), overdue, past due, past (the|their|its) due date(|s), behind, (|in) arrears, delinquent, slow payer(|s), slow (to pay|at paying|paying), (paying|pay|paid) on time, (gone|run) past (|their|the) due (|date), days late, missed (a|the|their) (|payment) (due date|deadline), missed (|a) payment(|s), past (the|their) deadline, not paid on time`,
+  late: `late, (|i need to|we need to|should i|should we|should i be) chas(e|ing) (|up), overdue, past due, past (the|their|its) due date(|s), behind, (|in) arrears, delinquent, slow payer(|s), slow (to pay|at paying|paying), (paying|pay|paid) on time, (gone|run) past (|their|the) due (|date), days late, missed (a|the|their) (|payment) (due date|deadline), missed (|a) payment(|s), past (the|their) deadline, not paid on time`,
   tax: `${TAX}, taxes, (vat|gst|tax) bill, (vat|gst) return, value added tax, (input|output) (vat|tax)`,
   share:
     'percent(|age), per cent, %, share, proportion, fraction, portion, (|profit|net) margin(|s)',
@@ -131,7 +132,7 @@ const REFUSAL_PHRASES = {
     (can|could|may) (i|we) (claim|expense|put|afford|save|cut|reduce|avoid|take|charge|pay|spend|sue), afford, legal(|ly) to, legally, illegal, worth it, good idea, wise to,
     how (can|do|could) (i|we) (reduce|lower|cut|save|avoid|improve|increase|grow|file|make|get|pay), (need|have) to (register|file|declare|charge), register(|ed),
     set aside, put aside, taxable, tips, best way, too (much|high|low), enough, threshold, loophole(|s), (do|would|will) (i|we) (need|have to), (vat|tax|gst) (rate|rates|rules|relief|allowance), worth (buying|getting|going|paying|hiring|it),
-    allowed, supposed to, required to, obliged, compliant, (is|are) (it|they|that) (ok|okay|normal|reasonable), overpaying, overspending, better (to|off)`,
+    what (can|could) (i|we) do, way(|s) to, how to, allowed, supposed to, required to, obliged, compliant, (is|are) (it|they|that) (ok|okay|normal|reasonable), overpaying, overspending, better (to|off)`,
   forecast: `forecast(|s|ed), predict(|ion|ed), project(ed|ion|ions), will, next (week|month|quarter|year), tomorrow, future, expect(|ed), budget(|s|ed), going to (make|spend|earn|be), on track`,
   edit: `delete, remove, edit, undo, void, cancel, rename, merge, recategori(se|ze), categori(se|ze), create, add (a|an|new), record (a|an), log (a|an), mark,
     change (the|my|all|this|that), update (the|my), move, set up, send (a|an|the), email, remind (them|him|her), export, import, erase, wipe, raise (a|an)`,
@@ -157,7 +158,7 @@ const NEUTRAL_PHRASES = `(add|adds|added|adding|tot|total|pull|bring|look|tally|
   how (big|large|high|heavy|steep), (adds|add|added) up to, as (of|at) today, (can|could) you help, (i|we) (|really|just) need (|to), need to (know|see), keep(|ing) track, on the road,
   for (my|the|our) (tax return|accountant|records|bookkeeper|self assessment), (my|the|our) (accountant|bookkeeper) (wants|needs|asked|is asking), any (idea|chance|clue),
   ball park, off the top, if you (can|could), (do|would) you mind, (crunch|run) the numbers, in (round|rough) (numbers|figures), (sum|grand) total, all together, and (all|everything),
-  (worked|works) out (at|to), to hand, on (file|record), (filed|listed|logged|recorded|booked|categorised|categorized) (as|under), the whole lot, (i|we) should (know|be aware) (|about|of), thus far, (wind|wound) up,
+  (worked|works) out (at|to), to hand, on (file|record), (filed|listed|logged|recorded|booked|categorised|categorized) (as|under), the whole lot, (i|we) should (know|be aware) (|about|of), thus far, (fall|falls|fell) (under|into), (wind|wound) up,
   a (sec|second|minute), real quick, for the record, (first|one more) (question|thing), give or take, or so, if (any|anything)`;
 
 export const CUES_BY_PHRASE = indexPhrases<Cue>({

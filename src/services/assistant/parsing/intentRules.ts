@@ -43,7 +43,7 @@ const RULES: Record<QueryIntent, IntentRule> = {
   profit: {
     isSupported: ({measure, cues, has, periodCount}) =>
       measure === 'profit' && (!has(...CHANGES) || (isTwoSided(cues) && periodCount < 2)),
-    usedCues: ['share', ...CHANGES],
+    usedCues: ['share', 'remaining', ...CHANGES],
   },
   ranking: {
     isSupported: ({has, isOneSided}) =>
@@ -74,31 +74,37 @@ const RULES: Record<QueryIntent, IntentRule> = {
     usedCues: ['count'],
   },
   trend: {
-    isSupported: ({has, topics}) =>
-      topics.length < 2 && (has('byMonth', 'perMonth') || (has('when') && has('most', 'least'))),
+    isSupported: ({has, topics, isGeneral, periodCount}) =>
+      topics.length < 2 &&
+      (has('byMonth') ||
+        (has('perMonth') && (isGeneral || periodCount > 0)) ||
+        (has('when') && has('most', 'least'))),
     usedCues: ['byMonth', 'perMonth', 'most', 'least', 'when', 'breakdown', 'tax', ...CHANGES],
   },
   balance: {
     isSupported: ({has, measure, hasAccount, isGeneral}) =>
       isGeneral &&
       measure === null &&
-      (hasAccount || (has('balance', 'holding') && !has('owed', 'payable', 'entry'))),
-    usedCues: ['balance', 'owed', 'payable', 'latest'],
+      (hasAccount || (has('balance', 'holding', 'remaining') && !has('owed', 'payable', 'entry'))),
+    usedCues: ['balance', 'remaining', 'owed', 'payable', 'latest'],
   },
   receivables: {
     isSupported: ({has, topics, hasAccount}) =>
       !hasAccount &&
       !has('profit') &&
       topics.every(topic => topic.category === undefined) &&
-      (has('owed', 'late') || (has('balance') && topics.length > 0)),
+      (has('owed', 'late') || (has('balance', 'remaining') && topics.length > 0)),
     usedCues: [
       ...(['owed', 'due', 'late', 'oldest', 'who', 'customerGroup', 'most', 'least'] as const),
-      ...(['count', 'balance', 'breakdown', 'summary', 'when'] as const),
+      ...(['count', 'balance', 'breakdown', 'summary', 'when', 'remaining'] as const),
     ],
     usesLimit: true,
   },
   tax: {
-    isSupported: ({has, periodCount}) => has('tax') && periodCount < 2,
+    isSupported: ({has, periodCount}) =>
+      has('tax') &&
+      periodCount < 2 &&
+      (!has('movement') || (has('collect', 'charge') && has('pay'))),
     usedCues: [
       'tax',
       'owed',
@@ -108,6 +114,7 @@ const RULES: Record<QueryIntent, IntentRule> = {
       'summary',
       'breakdown',
       'compare',
+      'movement',
       'customerGroup',
       'payeeGroup',
     ],

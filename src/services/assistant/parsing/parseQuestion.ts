@@ -142,6 +142,10 @@ export async function parseQuestion(
   assertUnderstood(tokens);
   const limit = findLimit(tokens);
   const cues = collectCues(tokens);
+  // What others received from the owner is the owner's spending.
+  if (tokens.some(({key}) => /^(from|off) (me|us)$/.test(key))) {
+    cues.delete('income');
+  }
   const periodCount = tokens
     .map(token => (token.kind === 'period' ? 1 + Number(token.mention.kind === 'pair') : 0))
     .reduce((sum, count) => sum + count, 0);

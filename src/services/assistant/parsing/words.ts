@@ -19,9 +19,12 @@ const CONTRACTIONS: [RegExp, string][] = [
   [/'d\b/gi, ' would'],
   [/'ll\b/gi, ' will'],
   [/'s\b/gi, ''],
+  [/\bthe first of\b/gi, 'the 1st of'],
   [/ '(\d\d)\b/g, ' 20$1'],
   [/(#|\bno\.? ?|\bnumber )1\b/gi, 'top'],
   [/\s[&+]\s/g, ' and '],
+  // A hyphen joins the words of "year-to-date", but means "to" in "Oct-Dec".
+  [/([a-z])-(?!(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))(?=[a-z])/gi, '$1 '],
   [/(\w)\s*[–—]\s*(\w)/g, '$1 - $2'],
 ];
 /** A date or number with its separators, a word, a hyphen, or a symbol that changes the meaning. */
