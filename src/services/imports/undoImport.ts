@@ -21,6 +21,7 @@ import {loadTransactionsWhere} from '../transactions/loadTransactions';
 import {removeTransactions} from '../transactions/removeTransactions';
 import {storeTransactions} from '../transactions/storeTransactions';
 import {applySuggestion} from '../transactions/transactionRecord';
+import {isGeneratedSide} from '../transactions/transfers';
 
 const IDS_PER_CHUNK = 1000;
 
@@ -89,7 +90,8 @@ export async function summariseUndo(session: Session, importBatchId: number): Pr
 
 /**
  * Ends the transfers between the batch and other transactions. A side that was a transfer before the
- * import stays one, a side that was typed for a row goes with it, and the rest are categorised again.
+ * import stays one, a side that was generated for a row goes with it, and the rest are categorised
+ * again.
  */
 async function releaseTransfers(
   session: Session,
@@ -101,15 +103,15 @@ async function releaseTransfers(
     sql`${transactions.importBatchId} is not ${batch.id} and ${transactions.id} in
       (select transfer_id from transactions as side where side.import_batch_id = ${batch.id})`,
   );
-  const isTypedForRow = (side: TransactionRecord): boolean =>
-    !side.isBankLine && side.createdAt > batch.committedAt;
+  const isGeneratedForRow = (side: TransactionRecord): boolean =>
+    isGeneratedSide(side) && side.createdAt > batch.committedAt;
   const releasedSides = otherSides
-    .filter(side => !isTypedForRow(side) && (side.confirmedAt ?? '') >= batch.committedAt)
+    .filter(side => !isGeneratedForRow(side) && (side.confirmedAt ?? '') >= batch.committedAt)
     .map(side => applySuggestion(reference, {...side, transferId: null, confirmedAt: null}, null));
   await removeTransactions(
     session,
     reference,
-    otherSides.filter(isTypedForRow).map(side => side.id),
+    otherSides.filter(isGeneratedForRow).map(side => side.id),
   );
   await storeTransactions(session, reference, releasedSides);
   await recategoriseTransactions(

@@ -8,7 +8,7 @@ import type {ProgressOptions} from '../../utils/progress';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
 import {confirmCategories} from '../transactions/bulkActions';
 import {SUGGESTION_FIELD} from '../transactions/loadTransactions';
-import type {Change} from '../transactions/undoChange';
+import {Change, writeChange} from '../transactions/undoChange';
 import {TransferProposal, listTransferProposals} from './transferProposals';
 
 export type PayeeGroupKey = Pick<Transaction, 'normPayee' | 'direction'>;
@@ -105,7 +105,7 @@ export function categorisePayeeGroup(
   database: Database,
   {categoryId, ...key}: PayeeGroupKey & {categoryId: number},
 ): Promise<Change> {
-  return database.write(async session => {
+  return writeChange(database, async session => {
     const reference = await loadReferenceData(session);
     const source = await selectGroupRows(session, reference, key);
     const rows = await selectRows(session, {id: transactions.id}, source);
@@ -119,7 +119,7 @@ export function acceptAllSuggestions(
   database: Database,
   options?: ProgressOptions,
 ): Promise<Change> {
-  return database.write(async session => {
+  return writeChange(database, async session => {
     const reference = await loadReferenceData(session);
     const proposals = await listTransferProposals(session, reference);
     const groups = await listPayeeGroups(session, reference, proposals);

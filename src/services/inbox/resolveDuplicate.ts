@@ -9,7 +9,7 @@ import {storeTransactions} from '../transactions/storeTransactions';
 import {calculateCategoryTax} from '../transactions/tax';
 import {setPayee} from '../transactions/transactionRecord';
 import {releaseOtherSides} from '../transactions/transfers';
-import {Change, restoreReceiptLinks} from '../transactions/undoChange';
+import {Change, restoreReceiptLinks, writeChange} from '../transactions/undoChange';
 import {resolveDuplicateItems} from './reviewItems';
 
 export class UnmergeableError extends Error {
@@ -84,7 +84,7 @@ function mergeRecords(
 
 /** Merges a duplicate pair into one transaction that has its receipt, notes, category and FITID. */
 export function mergeDuplicates(database: Database, ids: [number, number]): Promise<Change> {
-  return database.write(async session => {
+  return writeChange(database, async session => {
     const reference = await loadReferenceData(session);
     const [kept, removed] = orderByPrecedence(
       await loadTransaction(session, Math.min(...ids)),
@@ -94,7 +94,8 @@ export function mergeDuplicates(database: Database, ids: [number, number]): Prom
       throw new UnmergeableError(ids);
     }
     const merged = {...mergeRecords(reference, kept, removed), editedAt: session.now};
-    const resolvedItemIds = await resolveDuplicateItems(session, [removed.id]);
+    const sideIds = [removed.id, removed.transferId].filter(id => id !== null);
+    const resolvedItemIds = await resolveDuplicateItems(session, sideIds);
     const otherSides = await releaseOtherSides(session, reference, [removed]);
     await removeTransactions(session, reference, [removed.id]);
     await storeTransactions(session, reference, [merged]);
@@ -104,7 +105,7 @@ export function mergeDuplicates(database: Database, ids: [number, number]): Prom
 }
 
 export function keepDuplicates(database: Database, itemId: number): Promise<Change> {
-  return database.write(async ({db, now}) => {
+  return writeChange(database, async ({db, now}) => {
     await db.update(reviewItems).set({resolvedAt: now}).where(eq(reviewItems.id, itemId));
     return {changedCount: 0, previousRecords: [], resolvedItemIds: [itemId]};
   });

@@ -10,6 +10,7 @@ import type {IsoDate} from '../../utils/dates';
 import {getSignedAmount} from '../../utils/money';
 import {postPayment} from '../ledger/postInvoice';
 import {replacePostings} from '../ledger/storePostings';
+import {assertAccountOpen} from '../settings/accounts';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
 import {flagPossibleDuplicate} from '../transactions/addTransaction';
 import {loadTransaction} from '../transactions/loadTransactions';
@@ -128,6 +129,7 @@ export async function createDeposit(
   direction: Direction = 'in',
 ): Promise<Payment> {
   const history = await loadIssuedInvoice(session, invoiceId);
+  assertAccountOpen(reference, {accountId, date});
   const {buyer, number} = history.invoice;
   const record = createTransactionRecord(
     {

@@ -6,6 +6,7 @@ import {accounts, transactions} from '../../database/schema';
 import type {Account} from '../../types';
 import {requireValue} from '../../utils/collections';
 import type {IsoDate} from '../../utils/dates';
+import {getMoneyAccountClass} from '../ledger/ledgerAccounts';
 import {postOpeningBalance} from '../ledger/postTransaction';
 import {replacePostings} from '../ledger/storePostings';
 import {assertDateUnlocked} from './lockDate';
@@ -32,6 +33,16 @@ export class OpeningDateError extends Error {
   }
 }
 
+/** The opening balance already includes the money that moved before its date. */
+export class BeforeOpeningError extends Error {
+  constructor(
+    date: IsoDate,
+    readonly account: Account,
+  ) {
+    super(`date ${date} is before openingDate ${account.openingDate} of account ${account.id}`);
+  }
+}
+
 export class LastAccountError extends Error {
   constructor(accountId: number) {
     super(`Account ${accountId} is the only active account`);
@@ -40,6 +51,17 @@ export class LastAccountError extends Error {
 
 export function getAccount(reference: ReferenceData, accountId: number): Account {
   return requireValue(reference.accounts.get(accountId), `Account ${accountId}`);
+}
+
+/** Throws `BeforeOpeningError` when a transaction on `date` would be counted twice. */
+export function assertAccountOpen(
+  reference: ReferenceData,
+  {accountId, date}: {accountId: number; date: IsoDate},
+): void {
+  const account = getAccount(reference, accountId);
+  if (account.openingBalance !== 0 && date < account.openingDate) {
+    throw new BeforeOpeningError(date, account);
+  }
 }
 
 export async function findFirstTransactionDate(
@@ -109,6 +131,24 @@ export async function storeAccount(
   await upsertRows(session, accounts, [account]);
 }
 
+/** A card is a liability and the other accounts are assets, in locked balance sheets too. */
+async function assertClassUnlocked(
+  session: Session,
+  {business}: ReferenceData,
+  previous: Account,
+  account: Account,
+): Promise<void> {
+  if (getMoneyAccountClass(previous) !== getMoneyAccountClass(account)) {
+    const firstDate =
+      previous.openingBalance === 0
+        ? await findFirstTransactionDate(session, previous.id)
+        : previous.openingDate;
+    if (firstDate !== null) {
+      assertDateUnlocked(business, firstDate);
+    }
+  }
+}
+
 export function saveAccount(database: Database, input: AccountInput): Promise<Account> {
   return database.write(async session => {
     const reference = await loadReferenceData(session);
@@ -121,6 +161,9 @@ export function saveAccount(database: Database, input: AccountInput): Promise<Ac
       archived: previous?.archived ?? false,
     };
     assertUnique(reference.accounts, account, 'name');
+    if (previous) {
+      await assertClassUnlocked(session, reference, previous, account);
+    }
     await storeAccount(session, reference, account);
     return account;
   });

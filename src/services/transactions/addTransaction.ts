@@ -6,6 +6,7 @@ import type {TransactionRecord} from '../../types';
 import {addDays, countDaysBetween} from '../../utils/dates';
 import {createCategoriser} from '../categorisation/categoriser';
 import {recategoriseSimilarPayees} from '../categorisation/recategorise';
+import {assertAccountOpen} from '../settings/accounts';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
 import {DUPLICATE_DAY_WINDOW, isDuplicatePayee} from './duplicateCriteria';
 import {storeTransactions} from './storeTransactions';
@@ -68,6 +69,7 @@ export async function insertTransaction(
   reference: ReferenceData,
   input: TransactionInput,
 ): Promise<TransactionRecord> {
+  assertAccountOpen(reference, input);
   const id = await getNextId(session, transactions);
   const draft = {...createTransactionRecord({...input, id}, session.now), ...input.tax};
   const categorise = await createCategoriser(session, reference, [draft.normPayee]);

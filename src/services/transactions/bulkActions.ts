@@ -12,7 +12,7 @@ import {removeTransactions} from './removeTransactions';
 import {storeTransactions} from './storeTransactions';
 import {confirmRecord, setCategory} from './transactionRecord';
 import {releaseOtherSides} from './transfers';
-import type {Change} from './undoChange';
+import {Change, ChangeOutcome, writeChange} from './undoChange';
 
 const RECORDS_PER_CHUNK = 500;
 
@@ -47,7 +47,7 @@ export async function confirmCategories(
   ids: number[],
   chooseCategoryId: (record: TransactionRecord) => number | null,
   options: ProgressOptions = {},
-): Promise<Change> {
+): Promise<ChangeOutcome> {
   const previousRecords: TransactionRecord[] = [];
   await forEachChunk(session, ids, options, async records => {
     const confirmedRecords: TransactionRecord[] = [];
@@ -76,7 +76,7 @@ export function categoriseTransactions(
   {ids, categoryId}: {ids: number[]; categoryId: number},
   options?: ProgressOptions,
 ): Promise<Change> {
-  return database.write(async session =>
+  return writeChange(database, async session =>
     confirmCategories(session, await loadReferenceData(session), ids, () => categoryId, options),
   );
 }
@@ -87,7 +87,7 @@ export function confirmTransactions(
   ids: number[],
   options?: ProgressOptions,
 ): Promise<Change> {
-  return database.write(async session => {
+  return writeChange(database, async session => {
     const reference = await loadReferenceData(session);
     const chooseCategoryId = ({
       status,
@@ -108,9 +108,9 @@ export function deleteTransactions(
   ids: number[],
   options: ProgressOptions = {},
 ): Promise<Change> {
-  return database.write(async session => {
+  return writeChange(database, async session => {
     const reference = await loadReferenceData(session);
-    const change: Change = {changedCount: 0, previousRecords: [], resolvedItemIds: []};
+    const change: ChangeOutcome = {changedCount: 0, previousRecords: [], resolvedItemIds: []};
     await forEachChunk(session, ids, options, async chunk => {
       const records = chunk.filter(
         record => record.linkedAmount === 0 && !isDateLocked(reference.business, record.date),

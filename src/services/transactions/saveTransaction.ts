@@ -5,6 +5,7 @@ import type {Suggestion, TransactionRecord} from '../../types';
 import {recategoriseSimilarPayees} from '../categorisation/recategorise';
 import {resolveDuplicateItems} from '../inbox/reviewItems';
 import {linkReceipt, unlinkReceipt} from '../receipts/linkReceipt';
+import {assertAccountOpen} from '../settings/accounts';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
 import {flagPossibleDuplicate} from './addTransaction';
 import {loadTransaction} from './loadTransactions';
@@ -17,16 +18,10 @@ import {
   createTransactionRecord,
   isAiSuggestion,
   isAutoApplied,
+  isMovementChanged,
   setPayee,
 } from './transactionRecord';
-import {describeTransfer, releaseOtherSides, storeTransfer} from './transfers';
-
-/** Returns whether the fields differ that a payment and a duplicate item depend on. */
-function isMovementChanged(stored: TransactionRecord, draft: TransactionDraft): boolean {
-  return (['accountId', 'date', 'amount', 'direction'] as const).some(
-    field => stored[field] !== draft[field],
-  );
-}
+import {describeTransfer, storeTransfer, unlinkOtherSide} from './transfers';
 
 /** Returns the stored or a new record with the draft's fields, apart from category and tax. */
 async function applyDetails(
@@ -114,13 +109,14 @@ export function saveTransaction(
       throw new LinkedPaymentError([stored.id]);
     }
 
+    assertAccountOpen(reference, draft);
     const details = await applyDetails(session, reference, stored, draft);
     const suggestion = await decideSuggestion(session, reference, details, draft);
     const record = {...details, suggestion};
     if (draft.allocation.kind === 'transfer') {
       await storeTransfer(session, reference, record, draft.allocation.accountId);
     } else {
-      await releaseOtherSides(session, reference, [record]);
+      await unlinkOtherSide(session, reference, record);
       const allocatedRecord = applyAllocation(session, reference, stored, record, draft);
       await storeTransactions(session, reference, [{...allocatedRecord, transferId: null}]);
     }

@@ -64,6 +64,15 @@ export function createTransactionRecord(input: NewTransaction, now: string): Tra
   };
 }
 
+type Movement = Pick<TransactionRecord, 'accountId' | 'date' | 'amount' | 'direction'>;
+
+/** Returns whether the fields differ that a payment and a duplicate item depend on. */
+export function isMovementChanged(before: Movement, after: Movement): boolean {
+  return (['accountId', 'date', 'amount', 'direction'] as const).some(
+    field => before[field] !== after[field],
+  );
+}
+
 /** Sets the readable payee and the note. A bank line keeps its original text, which rules match. */
 export function setPayee(
   record: TransactionRecord,

@@ -8,6 +8,8 @@ import type {Direction, TransactionRecord} from '../../types';
 import {requireValue} from '../../utils/collections';
 import {addDays, countDaysBetween} from '../../utils/dates';
 import {recategoriseTransactions} from '../categorisation/recategorise';
+import {resolveDuplicateItems} from '../inbox/reviewItems';
+import {assertAccountOpen} from '../settings/accounts';
 import {ReferenceData, getCategoryByKey, loadReferenceData} from '../settings/referenceData';
 import {loadTransaction, loadTransactions, loadTransactionsWhere} from './loadTransactions';
 import {LinkedPaymentError, removeTransactions} from './removeTransactions';
@@ -16,10 +18,11 @@ import {
   applySuggestion,
   confirmRecord,
   createTransactionRecord,
+  isMovementChanged,
   setCategory,
   setPayee,
 } from './transactionRecord';
-import type {Change} from './undoChange';
+import {Change, writeChange} from './undoChange';
 
 /** The two sides of a transfer are proposed when they are dated at most this many days apart. */
 export const TRANSFER_DAY_WINDOW = 3;
@@ -38,6 +41,11 @@ export function describeTransfer(
 ): string {
   const account = requireValue(accounts.get(otherAccountId), `Account ${otherAccountId}`);
   return `${direction === 'out' ? 'To' : 'From'} ${account.name}`;
+}
+
+/** Returns whether the app created `side` for a transfer, also when the account is renamed since. */
+export function isGeneratedSide({isBankLine, direction, payee, note}: TransactionRecord): boolean {
+  return !isBankLine && note === '' && payee.startsWith(direction === 'out' ? 'To ' : 'From ');
 }
 
 /** Updates a payee that `describeTransfer` generated. Text from the user or a bank is kept. */
@@ -108,13 +116,14 @@ async function findOtherSide(
 
 /**
  * Ends the transfers of `sides`, whose own `transferId` the caller clears. Another side that was
- * entered by hand is deleted; one from a bank statement stays, and is categorised again.
+ * entered by hand is deleted, unless `isKept` accepts it. The rest are categorised again.
  * Returns the other sides as they were.
  */
 export async function releaseOtherSides(
   session: Session,
   reference: ReferenceData,
   sides: TransactionRecord[],
+  isKept: (otherSide: TransactionRecord) => boolean = () => false,
 ): Promise<TransactionRecord[]> {
   const sideIds = new Set(sides.map(side => side.id));
   const otherIds = sides.flatMap(({transferId}) =>
@@ -124,14 +133,26 @@ export async function releaseOtherSides(
     return [];
   }
   const otherSides = await loadTransactions(session, otherIds);
-  const typedIds = otherSides.filter(side => !side.isBankLine).map(side => side.id);
-  const bankLines = otherSides
-    .filter(side => side.isBankLine)
+  const isRemoved = (side: TransactionRecord): boolean => !side.isBankLine && !isKept(side);
+  const removedIds = otherSides.filter(isRemoved).map(side => side.id);
+  const keptSides = otherSides
+    .filter(side => !isRemoved(side))
     .map(side => applySuggestion(reference, {...side, transferId: null, confirmedAt: null}, null));
-  await removeTransactions(session, reference, typedIds);
-  await storeTransactions(session, reference, bankLines);
+  await removeTransactions(session, reference, removedIds);
+  await storeTransactions(session, reference, keptSides);
   await recategoriseTransactions(session, reference, isInList(transactions.id, otherIds));
   return otherSides;
+}
+
+/** Ends the transfer of an edited `side`. An other side that the user typed on its own is kept. */
+export async function unlinkOtherSide(
+  session: Session,
+  reference: ReferenceData,
+  side: TransactionRecord,
+): Promise<void> {
+  const isTypedSeparately = (otherSide: TransactionRecord): boolean =>
+    otherSide.createdAt !== side.createdAt && !isGeneratedSide(otherSide);
+  await releaseOtherSides(session, reference, [side], isTypedSeparately);
 }
 
 /**
@@ -155,8 +176,11 @@ export async function storeTransfer(
     // Banks book the two sides on different days, so a bank line keeps its own date.
     const date = current.isBankLine ? current.date : side.date;
     otherSide = {...current, date, amount: side.amount, direction};
+    if (isMovementChanged(current, otherSide)) {
+      await resolveDuplicateItems(session, [current.id]);
+    }
   } else {
-    await releaseOtherSides(session, reference, [side]);
+    await unlinkOtherSide(session, reference, side);
     const id = Math.max(await getNextId(session, transactions), side.id + 1);
     otherSide =
       (await findOtherSide(session, reference, side, accountId)) ??
@@ -165,6 +189,7 @@ export async function storeTransfer(
         session.now,
       );
   }
+  assertAccountOpen(reference, otherSide);
   await storeTransactions(session, reference, linkSides(session, reference, side, otherSide));
 }
 
@@ -186,7 +211,7 @@ export async function linkTransactions(
 }
 
 export function acceptTransfer(database: Database, ids: [number, number]): Promise<Change> {
-  return database.write(async session => ({
+  return writeChange(database, async session => ({
     changedCount: 2,
     previousRecords: await linkTransactions(session, await loadReferenceData(session), ids),
     resolvedItemIds: [],
