@@ -20,7 +20,6 @@ import {
   listTopTotals,
   sumEarned,
   sumInvoiced,
-  sumPaid,
   sumSpent,
   sumVatCollected,
   sumVatPaid,

@@ -3,10 +3,9 @@ import {ReactNode, useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {AppText} from '../../components/AppText';
-import {contentStyles} from '../../components/Screen';
 import type {Message} from '../../services/assistant/conversation';
 import type {Prompt} from '../../services/assistant/query';
-import {createThemedStyles} from '../../theme';
+import {createThemedStyles, sizes} from '../../theme';
 import {ReplyBubble} from './ReplyBubble';
 
 interface ConversationProps {
@@ -45,7 +44,7 @@ export function Conversation({messages, pendingQuestion, onAsk}: ConversationPro
       keyExtractor={({message}) => String(message?.id ?? 'pending')}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={contentStyles.list}
+      contentContainerStyle={styles.list}
       renderItem={({item: {question, message}}) => (
         <View style={styles.exchange}>
           <View style={styles.question}>
@@ -61,7 +60,8 @@ export function Conversation({messages, pendingQuestion, onAsk}: ConversationPro
 }
 
 const useStyles = createThemedStyles(colors => ({
-  exchange: {gap: 12, paddingBottom: 12},
+  list: {paddingHorizontal: sizes.screenMargin, paddingBottom: 12},
+  exchange: {gap: 12, paddingTop: 12},
   question: {
     alignSelf: 'flex-end',
     maxWidth: '80%',
