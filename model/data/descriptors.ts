@@ -103,6 +103,7 @@ function createName(random: Random, neutral: NeutralWords, kind: Kind, otherKind
     },
     {weight: getWeight(words) * 1.4, create: () => inventName(pickWord())},
     {weight: getWeight(words) * 0.3, create: pickWord},
+    {weight: getWeight(headWords), create: () => inventName(pickItem(random, headWords))},
     {weight: getWeight(words) * 0.2, create: () => inventName(pickWord(), pickWord())},
     {
       weight: getWeight(headWords),

@@ -14,9 +14,9 @@ import {
 } from './matrix';
 import type {Random} from './random';
 
-const LEARNING_RATES = {token: 0.55, projection: 0.6, label: 0.2, bias: 0.2};
+const LEARNING_RATES = {token: 0.4, projection: 0.6, label: 0.2, bias: 0.2};
 /** The share of tokens that must do without their own vector, as an unseen word does. */
-const TOKEN_DROPOUT = 0.3;
+const TOKEN_DROPOUT = 0.35;
 const LABEL_SMOOTHING = 0.03;
 /** The length of the constant vector in every text, which a text of unknown words is left with. */
 const BIAS_LENGTH = 3;

@@ -1,18 +1,19 @@
 import {fork} from 'node:child_process';
-import {join} from 'node:path';
 import type {EmbeddingRuntime, LocalModel} from '../../../src/platform/localModel';
 import {createLocalModel} from '../../../src/services/ai/model/createLocalModel';
 import {MODEL_FILE_NAME} from '../../../src/services/ai/model/modelLayout';
 
-export const MODEL_PATH = join(__dirname, '../../../src/assets/model', MODEL_FILE_NAME);
+// Both paths are relative to the project's root, because the benchmark runs this file from a bundle.
+export const MODEL_PATH = `src/assets/model/${MODEL_FILE_NAME}`;
+const CHILD_PATH = 'dev/platform/node/llamaProcess.ts';
 
 /**
  * Runs llama.node in a child process, because it prints four lines on standard output for each
  * embedding and has no option to stop that. The child ends with this process.
  */
 export async function loadNodeRuntime(modelPath: string): Promise<EmbeddingRuntime> {
-  const child = fork(join(__dirname, 'llamaProcess.ts'), [modelPath], {
-    execArgv: ['--require', require.resolve('tsx/cjs')],
+  const child = fork(CHILD_PATH, [modelPath], {
+    execArgv: ['--require', 'tsx/cjs'],
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     serialization: 'advanced',
   });

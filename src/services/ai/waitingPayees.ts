@@ -13,7 +13,7 @@ import {applySuggestion} from '../transactions/transactionRecord';
 
 /** The remote categoriser is asked only below this local confidence. */
 export const REMOTE_AI_CONFIDENCE = 0.5;
-const RECORDS_PER_WRITE = 400;
+const RECORDS_PER_WRITE = 250;
 
 export type AiSource = 'localAi' | 'remoteAi';
 
