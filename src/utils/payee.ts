@@ -1,4 +1,21 @@
 import {memoise} from './memoise';
+import {
+  ACH_FIELDS,
+  ACRONYMS,
+  CONTEXT_WORDS,
+  MINOR_WORDS,
+  MONTH_WORDS,
+  NUMBER_LABELS,
+  OPENING_PHRASE,
+  OPENING_WORDS,
+  OPTIONAL_WORDS,
+  PREPOSITIONS,
+  PROCESSOR_PREFIX,
+  REFERENCE_WORDS,
+  SHORT_WORDS,
+  TRAILING_CODES,
+  TWO_WORD_PHRASES,
+} from './payeeVocabulary';
 import {foldText} from './text';
 
 export interface PayeeNames {
@@ -8,73 +25,70 @@ export interface PayeeNames {
   displayPayee: string;
 }
 
-function createWordSet(words: string): Set<string> {
-  return new Set(words.split(' '));
-}
-
-/** Words with which a bank starts its description of how a payment was made. */
-const OPENING_WORDS = createWordSet(
-  'ach bacs bgc bp cb checkcard chkcard contactless crd dbt dd ddr deb eftpos faster fpi fpo ' +
-    'interac pos purchase payment pymt recurring debit tfr vis kartenzahlung lastschrift ' +
-    'uberweisung dauerauftrag gutschrift sepa carte paiement prlv prelevement vir virement compra ' +
-    'pago recibo pagamento bonifico betaling incasso',
-);
-/** Words that are boilerplate only next to other boilerplate: "Direct Debit" but "Direct Line". */
-const CONTEXT_WORDS = createWordSet(
-  'authorized authorised automated bank bill card check credit direct giro mastercard online ' +
-    'order payments receipt standing transfer visa withdrawal',
-);
-const TWO_WORD_PHRASES = new Set([
-  'automated credit',
-  'bank giro',
-  'bank transfer',
-  'credit card',
-  'debit card',
-  'direct credit',
-  'faster payments',
-  'giro credit',
-  'online transfer',
-  'payments receipt',
-  'standing order',
-]);
-const PREPOSITIONS = createWordSet('at from on to');
-/** Payment processors, whose name precedes the merchant's and an asterisk. */
-const PROCESSOR_PREFIX =
-  /(^|\s)(sq|sqr|tst|sp|pp|paypal|zettle_?|ztl|iz|sumup|crv|int|in|wpy|py|nya|dnh|fs|msp)\s*\*\s*/i;
-const REFERENCE_WORDS = createWordSet('ref reference referenz');
-const MONTH_WORDS = createWordSet('jan feb mar apr may jun jul aug sep sept oct nov dec');
-const LEGAL_SUFFIXES = createWordSet('ltd limited llc inc plc gmbh llp pty');
-const WORD_SEPARATOR = /[\s*]+/;
+const TOKEN_SEPARATOR = /[\s*]+/;
 const PUNCTUATION = /[!-/:-@[-`{-~’]+/g;
 const DIGIT = /\d/;
 const SHORT_NUMBER = /^\d\d?$/;
 /** A name that contains a digit, as opposed to a reference: "o2", "3m", "7eleven", "formula1". */
 const NAME_WITH_DIGIT = /^([a-z]\d|\d[a-z]|\d{1,3}[a-z]{4,}|[a-z]{5,}\d{1,3})$/;
+/** Separates a word from the reference in its token: "DVLA-AB12CDE", "SHOP#12", "ADS1234567". */
+const REFERENCE_SEPARATOR = /[-/#+]+|(?<=^[a-z]{3,})(?=\d{4,}$)/i;
+const THREE_LETTERS = /[a-z]{3}/i;
+const WEB_ADDRESS = /^www\.|\.(com|net|org|co\.uk)\b/i;
 const VOWEL = /[aeiouy]|[^ -~]/;
+/** The letter after a hyphen, "O'" or "Mc", which is a capital in a name. */
+const INNER_INITIAL = /(-|^O['’]|^Mc)[a-z]/g;
 
 interface Word {
   text: string;
+  /** `text` in lower case without accents and punctuation. */
   key: string;
+  /** `text` as it is shown when the bank wrote the whole name in capitals. */
+  titleText: string;
+  hasDigit: boolean;
   /** Whether it has digits that are not part of a name. */
   isReference: boolean;
 }
 
-function isBoilerplate(words: Word[], index: number): boolean {
-  const key = words[index]?.key ?? '';
+/** Converts an upper-case word to title case, apart from abbreviations such as "BT" and "HMRC". */
+function convertToTitleCase(text: string, key: string): string {
+  const looksAbbreviated = key.length <= 2 || !VOWEL.test(key) || text.includes('&');
+  if (ACRONYMS.has(key) || (looksAbbreviated && !SHORT_WORDS.has(key))) {
+    return key === 'gmbh' ? 'GmbH' : text;
+  }
+  return (text.charAt(0) + text.slice(1).toLowerCase()).replace(
+    INNER_INITIAL,
+    match => match.slice(0, -1) + match.slice(-1).toUpperCase(),
+  );
+}
 
-  if (OPENING_WORDS.has(key) || words[index]?.isReference) {
-    return true;
+function parseWord(text: string): Word {
+  const key = foldText(text).replace(PUNCTUATION, '');
+  const hasDigit = DIGIT.test(key);
+  const isReference = hasDigit && (!NAME_WITH_DIGIT.test(key) || text.includes('#'));
+  const titleText = isReference ? text : convertToTitleCase(text, key);
+  return {text, key, titleText, hasDigit, isReference};
+}
+
+/** Returns the words of the text between two spaces: one, unless a reference adjoins a word. */
+function parseToken(token: string): Word[] {
+  const word = parseWord(token);
+  if (!word.isReference || !THREE_LETTERS.test(token)) {
+    return [word];
   }
-  if (PREPOSITIONS.has(key)) {
-    return index > 0;
+  const parts = token.split(REFERENCE_SEPARATOR).map(parseWord);
+  return parts.filter(part => part.hasDigit || (part.key.length > 2 && !part.text.includes('@')));
+}
+
+function splitWords(payee: string, getWords: (token: string) => Word[]): Word[] {
+  let text = payee.replace(OPENING_PHRASE, '');
+  if (text.includes('*')) {
+    text = text.replace(PROCESSOR_PREFIX, ' ');
   }
-  if (!CONTEXT_WORDS.has(key)) {
-    return false;
+  if (text.includes(':')) {
+    text = text.replace(ACH_FIELDS, ' ');
   }
-  const nextKey = words[index + 1]?.key ?? '';
-  const isBeforeBoilerplate =
-    OPENING_WORDS.has(nextKey) || PREPOSITIONS.has(nextKey) || isPhraseEnd(words, index + 1);
-  return isBeforeBoilerplate || isPhraseEnd(words, index);
+  return text.split(TOKEN_SEPARATOR).filter(Boolean).flatMap(getWords);
 }
 
 /** Returns whether the word at `index` completes one of TWO_WORD_PHRASES. */
@@ -82,74 +96,108 @@ function isPhraseEnd(words: Word[], index: number): boolean {
   return TWO_WORD_PHRASES.has(`${words[index - 1]?.key} ${words[index]?.key}`);
 }
 
-function hasDigit(word: Word | undefined): boolean {
-  return word !== undefined && DIGIT.test(word.key);
-}
-
-function isDatePart(words: Word[], index: number): boolean {
-  const key = words[index]?.key ?? '';
-  if (key === 'on' || key === 'card') {
-    return hasDigit(words[index + 1]);
+/** Returns whether the word at `index` is a reference, the label of one or a part of a date. */
+function isReferencePart(words: Word[], index: number): boolean {
+  const {key, isReference} = words[index] as Word;
+  if (NUMBER_LABELS.has(key)) {
+    const next = words[index + 1];
+    return next !== undefined && next.hasDigit;
   }
-  return MONTH_WORDS.has(key) && (hasDigit(words[index + 1]) || hasDigit(words[index - 1]));
+  if (MONTH_WORDS.has(key)) {
+    return Boolean(words[index + 1]?.hasDigit || words[index - 1]?.hasDigit);
+  }
+  return isReference;
 }
 
-function parseWord(text: string): Word {
-  const key = foldText(text).replace(PUNCTUATION, '');
-  return {text, key, isReference: DIGIT.test(key) && !NAME_WITH_DIGIT.test(key)};
+/** Returns whether the word at `index` is boilerplate, given that all before it are. */
+function isOpeningWord(words: Word[], index: number): boolean {
+  const {key} = words[index] as Word;
+  const next = words[index + 1];
+  if (key === '' || OPENING_WORDS.has(key) || isReferencePart(words, index)) {
+    return true;
+  }
+  if (index > 0 && (PREPOSITIONS.has(key) || (key.length <= 2 && next?.text === ','))) {
+    return true;
+  }
+  if (!CONTEXT_WORDS.has(key)) {
+    return false;
+  }
+  const nextKey = next?.key ?? '';
+  const isBeforeBoilerplate =
+    OPENING_WORDS.has(nextKey) || PREPOSITIONS.has(nextKey) || isPhraseEnd(words, index + 1);
+  return isBeforeBoilerplate || isPhraseEnd(words, index);
+}
+
+/** Returns whether the word at `index` belongs to the name that starts with `firstWord`. */
+function continuesName(words: Word[], index: number, firstWord: Word): boolean {
+  const {text, key, hasDigit} = words[index] as Word;
+  if (hasDigit) {
+    const isBranchNumber = index === words.length - 1 && SHORT_NUMBER.test(text);
+    const isShortName = key.length === 2 && NAME_WITH_DIGIT.test(key);
+    return isShortName || (isBranchNumber && !isReferencePart(words, index - 1));
+  }
+  const isOwnWebAddress = key.includes(firstWord.key) && WEB_ADDRESS.test(text);
+  return !(isOwnWebAddress || TRAILING_CODES.has(key) || isReferencePart(words, index));
 }
 
 /** Returns the words that name the payee, without boilerplate, dates and references. */
 function selectNameWords(words: Word[]): Word[] {
-  let index = 0;
-  while (index < words.length && (isBoilerplate(words, index) || isDatePart(words, index))) {
-    index++;
+  const startIndex = words.findIndex((_, index) => !isOpeningWord(words, index));
+  const firstWord = words[startIndex];
+  if (!firstWord) {
+    return [];
   }
-  const nameWords: Word[] = [];
-  for (const word of words.slice(index)) {
-    if (REFERENCE_WORDS.has(word.key) && nameWords.length > 0) {
+  const nameWords = [firstWord];
+  for (let index = startIndex + 1; index < words.length; index++) {
+    const word = words[index] as Word;
+    if (REFERENCE_WORDS.has(word.key)) {
       break;
     }
-    const isBranchNumber = index === words.length - 1 && SHORT_NUMBER.test(word.text);
-    if (isBranchNumber || !(word.isReference || isDatePart(words, index))) {
+    if (continuesName(words, index, firstWord)) {
       nameWords.push(word);
     }
-    index++;
   }
   return nameWords;
 }
 
-/** Converts an upper-case word to title case, apart from abbreviations such as "BT" and "HMRC". */
-function capitaliseWord({text, key}: Word): string {
-  const isAbbreviation = !VOWEL.test(key) && !LEGAL_SUFFIXES.has(key);
-  return isAbbreviation ? text : text.charAt(0) + text.slice(1).toLowerCase();
+function formatName(words: Word[]): string {
+  let name = words.map(word => word.text).join(' ');
+  if (name === name.toUpperCase()) {
+    name = words
+      .map(({key, titleText}, index) => (index > 0 && MINOR_WORDS.has(key) ? key : titleText))
+      .join(' ');
+  }
+  return name.replaceAll(' ,', ',').replace(/[\s,;:-]+$/, '');
 }
 
-function deriveNames(payee: string, getWord: (text: string) => Word): PayeeNames {
-  const text = payee.includes('*') ? payee.replace(PROCESSOR_PREFIX, ' ') : payee;
-  const allWords = text.split(WORD_SEPARATOR).filter(Boolean).map(getWord);
+function deriveNames(payee: string, getWords: (token: string) => Word[]): PayeeNames {
+  const allWords = splitWords(payee, getWords);
   const nameWords = selectNameWords(allWords);
   const keys = nameWords
-    .map(word => word.key)
-    .filter(key => key !== '' && !SHORT_NUMBER.test(key) && !LEGAL_SUFFIXES.has(key));
+    .filter(({key, isReference}) => key !== '' && !isReference && !OPTIONAL_WORDS.has(key))
+    .map(word => word.key);
   if (keys.length === 0) {
     // Nothing names a payee, so only identical text counts as the same one.
     return {normPayee: allWords.map(word => word.key).join(' '), displayPayee: payee.trim()};
   }
-  const name = nameWords.map(word => word.text).join(' ');
-  const displayName = name === name.toUpperCase() ? nameWords.map(capitaliseWord).join(' ') : name;
-  return {normPayee: keys.join(' '), displayPayee: displayName.replace(/[\s,;:-]+$/, '')};
+  return {normPayee: keys.join(' '), displayPayee: formatName(nameWords)};
+}
+
+/** Returns whether `text` says only how a payment was made, as "POS PURCHASE" does. */
+export function isBoilerplateOnly(text: string): boolean {
+  const words = splitWords(text, parseToken);
+  return words.every((word, index) => word.key === 'deposit' || isOpeningWord(words, index));
 }
 
 /** Derives the comparison key and the readable name from the text of a bank line. */
 export function parsePayee(payee: string): PayeeNames {
-  return deriveNames(payee, parseWord);
+  return deriveNames(payee, parseToken);
 }
 
 /** Returns `parsePayee` for a whole statement: it reads each distinct payee and word once. */
 export function createPayeeParser(): (payee: string) => PayeeNames {
-  const getWord = memoise(parseWord);
-  return memoise((payee: string) => deriveNames(payee, getWord));
+  const getWords = memoise(parseToken);
+  return memoise((payee: string) => deriveNames(payee, getWords));
 }
 
 export function getPayeeTokens(normPayee: string): Set<string> {
