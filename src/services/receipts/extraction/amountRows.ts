@@ -27,14 +27,17 @@ export const MAX_TAX_RATIO = 0.28;
 const RATE_PATTERN = /(\d{1,2}(?:[.,]\d{1,4})?) {0,2}%/g;
 const TAX_TABLE_ROW_COUNT = 5;
 
-/** Returns a pattern whose groups are the text before an amount, its whole part and its fraction. */
+/**
+ * Returns a pattern whose groups are the text before an amount, its whole part and its fraction,
+ * which is a dash in "25,-".
+ */
 function createAmountPattern(fractionDigits: number): RegExp {
   // Spaces group thousands only before a decimal comma. Elsewhere they follow a quantity.
   const whole = String.raw`[1-9]\d{0,2}(?:[.,'’]\d{3})+|[1-9]\d{0,2}(?: \d{3})+(?=,)|\d{1,9}`;
   const number =
     fractionDigits === 0
       ? `(${whole})()`
-      : String.raw`(${whole}|(?=\.))(?: ?[.,]{1,2}|[.,] )(\d{${fractionDigits}})`;
+      : String.raw`(${whole}|(?=\.))(?: ?[.,]{1,2}|[.,] )(\d{${fractionDigits}}|(?<=\d,)-+(?!\S))`;
   return new RegExp(String.raw`(^|[^\d.,]|\D[.,])${number}(?!\d|[.,/:]\d| {0,2}%)`, 'g');
 }
 
@@ -47,14 +50,21 @@ function repairDigits(text: string): string {
   );
 }
 
+/** Rewrites the French "4€22" and the Spanish "4'22" with a decimal comma. */
+function normaliseSeparators(text: string): string {
+  return text.replace(/(^|\s)(\d+)[€'’](?=\d\d(?!\d))/g, '$1$2,');
+}
+
 function findAmounts(row: TextRow, pattern: RegExp, minorDigits: number): PrintedAmount[] {
-  const text = repairDigits(row.text);
+  const text = repairDigits(normaliseSeparators(row.text));
   return [...text.matchAll(pattern)]
     .map(({0: match, 1: prefix = '', 2: whole = '', 3: fraction = '', index}) => {
       const start = index + prefix.length;
       const end = index + match.length;
       return {
-        value: Number(whole.replace(/\D/g, '') + fraction.padEnd(minorDigits, '0')),
+        value: Number(
+          whole.replace(/\D/g, '') + fraction.replace(/-+/, '').padEnd(minorDigits, '0'),
+        ),
         isNegative: text[end] === '-' || /-(?:[$£€]|RM)?$/.test(text.slice(0, start)),
         getBox: () => locateText(row, start, end),
       };
@@ -106,7 +116,9 @@ function relabelIncludedTax(rows: AmountRow[]): void {
 export function readAmountRows(textRows: TextRow[], minorDigits: number): AmountRow[] {
   // Tills omit the decimals of currencies whose minor unit is out of use, such as HUF and IDR.
   const decimalPattern = createAmountPattern(minorDigits);
-  const hasDecimals = textRows.some(({text}) => text.search(decimalPattern) >= 0);
+  const hasDecimals = textRows.some(
+    ({text}) => normaliseSeparators(text).search(decimalPattern) >= 0,
+  );
   const pattern = hasDecimals ? decimalPattern : createAmountPattern(0);
 
   let taxLabelIndex = -Infinity;

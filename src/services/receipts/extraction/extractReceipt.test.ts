@@ -75,6 +75,9 @@ test.each([
   ['a misread total', 'Subtotal|40.75;Tax|8.15;Total|486.90;Visa|48.90', 4890, 815],
   ['cash less change', 'T#t@l|13.03;Cash|15.00;Change|1.97', 1303, undefined],
   ['letters for digits', 'T0TAL|1O.5O;VAT|1.75', 1050, 175],
+  ['a euro sign for the comma', 'Total|4€22;Dont TVA 5,5%|0€22', 422, 22],
+  ['an apostrophe for the comma', "Total|3'30;IVA 10%|0'30", 330, 30],
+  ['a dash for zero cents', 'Totaal|25,-;Waarvan BTW 21%|4,34', 2500, 434],
   ['included tax', 'Amount due|7.50;Total incl. VAT of|1.25', 750, 125],
 ])('finds the total and tax with %s', (_, text, expectedTotal, expectedTax) => {
   const {total, tax} = extractRows(`Corner Shop;${text}`);
@@ -124,6 +127,15 @@ test.each([
   ['TAX INVOICE;NORTHGATE TIMBER LTD;2 Mill Road', 'Northgate Timber Ltd'],
   ['Welcome to The Lantern;Table 4', 'The Lantern'],
   ['BURGER BARN #1407;440 Route 130', 'Burger Barn'],
+  ['Welcome to;The Lantern;Market Place;Table 4', 'The Lantern'],
+  ['Eat well. Spend less.;Harvest Foods', 'Harvest Foods'],
+  ['Desde 1975;Panadería Ruiz', 'Panadería Ruiz'],
+  ['COPIA CLIENTE;Tabacchi Neri', 'Tabacchi Neri'],
+  ['1200 N MAIN ST;DAYTON OH 45405;QUICKSTOP #212', 'Quickstop'],
+  ['Bill to:;Alder Design Ltd;Pixel Print', 'Pixel Print'],
+  ['Copy Corner;12 Pine St', 'Copy Corner'],
+  ['Studio 54;Hair and Beauty', 'Studio 54'],
+  ['SOLMAR, S.A.;Avda. de la Paz 4', 'Solmar, S.A.'],
   ['B R I O;Marktplatz 3', 'Brio'],
   ['~ ,. ii l;Total|4.00;www.brookcafe.co.uk', 'Brookcafe'],
 ])('finds the merchant in "%s"', (text, expected) => {

@@ -2,13 +2,25 @@
 import {clampValue} from '../../../utils/geometry';
 import {getMedian} from './estimateSlope';
 import {sumEvidence} from './evidence';
-import {createLabel, createLabelTest} from './labels';
+import {
+  hasAddressWord,
+  hasLegalForm,
+  hasTradeWord,
+  isAddress,
+  isBoilerplate,
+  isNumberedName,
+  isSlogan,
+} from './headingText';
+import {createLabel} from './labels';
 import {CELL_SEPARATOR, TextRow, locateText} from './textRows';
 import type {ExtractedField} from './types';
 
 const HEADING_ROW_COUNT = 10;
+const FIRST_POSITION_SCORE = 3;
 const MIN_SCORE = 0.5;
 const MENTION_SCORE = 2.4;
+/** Tills print the name in double height; this allows for loose boxes around the other rows. */
+const LARGE_PRINT_RATIO = 1.6;
 
 const GREETING_PATTERN =
   /^.*?(?:welcome ?to|(?:own(?:ed)?|operated|managed) by|(?:thanks?(?: ?you)?|tq) ?for ?(?:shopping|dining|visiting|choosing|eating)(?: ?(?:at|with))?|willkommen (?:bei|im|in)|bienvenue (?:chez|au|à|a)|bienvenidos? a|benvenuti (?:da|a)|welkom bij)\W*/i;
@@ -18,47 +30,21 @@ const SUFFIX_PATTERN =
 
 const PRICE_PATTERN = /\s[$£€]?\d+[.,]\d\d(?: +\w)?$/;
 const REGISTRATION_PATTERN = /\(\s*\w{0,2}\d{5}|\d{5}-\w\b|(?:co|company|reg)\W*no/i;
-/** Slogans have several words in lower case, where names have capitals. */
-const SENTENCE_PATTERN = / \p{Ll}\S{2,} (?:\S+ )?\p{Ll}\S{2,}/u;
 const DOMAIN_PATTERN =
-  /\b(?:w[aw]w ?\.? ?)?([a-z][a-z-]{2,}) ?\. ?(?:com|co\.uk|de|fr|es|it|nl)\b/i;
+  /\b(?:w[aw]w ?\.? ?)?([a-z][a-z-]{2,})(?: ?\. ?(?:com|co\.uk)|\.(?:de|fr|es|it|nl))\b/i;
+/** The row after one of these names the customer. */
+const CUSTOMER_LABEL_PATTERN =
+  /^(?:bill(?:ed)?|sold|ship|deliver|invoice) to\W*$|^(?:customer|kunde|client|cliente|klant) ?:$/i;
+/** A US state and ZIP code, which SUFFIX_PATTERN would take for a branch number. */
+const ZIP_CODE_PATTERN = /\b[A-Z]{2},? \d{5}(?:-\d{4})?$/;
 
 /** Social networks, survey sites, and the rest of "Thank you for shopping with us". */
 const NON_MERCHANT_PATTERN = /facebook|twitter|instagram|^tell|^talk|listens|^us\b|^our\b/i;
-
-const hasLegalForm = createLabelTest(
-  's[do]nbhd berhad enterprise trading gmbh limited ltd$ company$ corporation',
-  'ltd llc llp inc plc bhd pty sarl sas srl spa sl bv nv ag kg ohg s.b',
-);
-const hasTradeWord = createLabelTest(
-  `restaura restoran ristorante pizzeria trattoria cafe coffee bakery backerei boulangerie market markt
-   pharma apotheke hardware hotel grill kitchen bistro stationer bookstore`,
-  'mart shop bar pub deli diner',
-);
-const isBoilerplate = createLabelTest(
-  `invoice receipt rechnung quittung beleg kassenbon factur ticket scontrino documento kassabon welcome
-   thank willkommen danke bienven merci gracias grazie bedankt customer copy duplicate reprint cashier
-   server order guest table survey feedback chance openinghours offnungszeit manager www http total
-   regno companyno ^gst ^vat terminal phone ^tel(?:no|nr)?$ dinein takeout takeaway posted ^cash ^store$ ^visa mastercard`,
-  'tel fax ^date ^time$ your you ihre? votre please ^open com gst ust fact siret nif cif wifi',
-);
-const hasAddressWord = createLabelTest(
-  'street$ strasse str$ avenue boulevard blvd road$ highway jalan taman straat platz floor',
-  'st rd ave hwy suite unit lot jln rue calle avda plaza via piazza weg drive lane',
-);
 
 interface Candidate {
   name: string;
   row: TextRow;
   score: number;
-}
-
-function isAddress(text: string): boolean {
-  const hasPostcode = /\b\d{4,5} ?[a-z]{3}|[a-z]{2} ?\d{5}|, ?[A-Z]{2}$|\d\d ?\d[A-Z]{2}\b/i.test(
-    text,
-  );
-  const hasHouseNumber = /^(?:no\W*)?\d+[a-z]?[ ,-]|^\d\d|[a-z.,] ?\d{1,3}[a-z]?$/i.test(text);
-  return hasPostcode || hasHouseNumber || (hasAddressWord(createLabel(text)) && /\d/.test(text));
 }
 
 /** Returns the name in the row's widest cell or, when its cells adjoin, in the whole row. */
@@ -79,7 +65,7 @@ function readName({cells, height}: TextRow): string {
 
 /** Returns 1 for printed words, and less for the fragments that a logo is misread as. */
 function getLegibility(name: string): number {
-  const words = name.split(/\s+/);
+  const words = name.replace(/^\d-|(?<=\p{L}{4}) \d\d?$/u, '').split(/\s+/);
   const legibleWords = words.filter(
     word =>
       /^[\p{L}&(][-\p{L}'’./,&()%!]*$/u.test(word) &&
@@ -93,6 +79,7 @@ function getLegibility(name: string): number {
 function scoreName(name: string, row: TextRow, rows: TextRow[]): number {
   const label = createLabel(name);
   const index = rows.indexOf(row);
+  const previousText = rows[index - 1]?.text ?? '';
   const nextText = rows[index + 1]?.text ?? '';
   const prefix = label.letters.slice(0, 8);
   const isRepeated =
@@ -100,6 +87,7 @@ function scoreName(name: string, row: TextRow, rows: TextRow[]): number {
     rows.some(
       other => other !== row && other.label.letters.includes(prefix) && !isAddress(other.text),
     );
+  const isUnconfirmed = !isRepeated && !name.includes('&');
   const isCompany = hasLegalForm(label);
   const isParenthesised = row.text.startsWith('(');
   return sumEvidence([
@@ -107,39 +95,51 @@ function scoreName(name: string, row: TextRow, rows: TextRow[]): number {
     [isCompany && REGISTRATION_PATTERN.test(row.text + nextText), 1.5],
     [isRepeated, 1.5],
     [GREETING_PATTERN.test(row.text), 1],
+    [previousText !== '' && previousText.replace(GREETING_PATTERN, '') === '', 2],
+    [CUSTOMER_LABEL_PATTERN.test(previousText), -6],
     [hasTradeWord(label), 0.7],
     [isAddress(nextText), 0.5],
     [isParenthesised, -1],
-    [!isRepeated && label.letters.length < 4, -1.5],
-    [!isRepeated && label.letters.length < 3, -2],
+    [isUnconfirmed && label.letters.length < 4, -1.5],
+    [isUnconfirmed && label.letters.length < 3, -2],
     [!isRepeated && /^\p{Ll}/u.test(name), -2],
     [hasAddressWord(label) && index > 1, -2],
-    [SENTENCE_PATTERN.test(name), -2],
+    [!isCompany && isSlogan(name), -2],
   ]);
+}
+
+/** Scores a row by its height relative to the other rows, and by its legibility. */
+function scorePrint(heightRatio: number, legibility: number): number {
+  const isLargePrint = heightRatio > LARGE_PRINT_RATIO && legibility === 1;
+  return clampValue(heightRatio - 1, 0, 1) + Number(isLargePrint) - 6 * (1 - legibility);
 }
 
 /** Lists the rows above the first price. Each name or address lowers the score of those after it. */
 function listHeadingNames(rows: TextRow[]): Candidate[] {
   const textHeight = getMedian(rows.map(({height}) => height));
   const candidates: Candidate[] = [];
-  let positionScore = 3;
+  let positionScore = FIRST_POSITION_SCORE;
   for (const [index, row] of rows.slice(0, HEADING_ROW_COUNT).entries()) {
     if (index > 1 && PRICE_PATTERN.test(row.text)) {
       break;
     }
     const name = readName(row);
     const label = createLabel(name);
-    if (label.letters.length < 2 || /\d[.,/]\d\d|:/.test(name) || isBoilerplate(label)) {
+    const nextText = rows[index + 1]?.text ?? '';
+    if (label.letters.length < 2 || /\d[.,/]\d\d|:/.test(name) || isBoilerplate(name, nextText)) {
       continue;
     }
-    if (isAddress(name) && !hasLegalForm(label)) {
-      positionScore -= 1.5;
+    const isExempt = hasLegalForm(label) || (index === 0 && isNumberedName(name, nextText));
+    if (!isExempt && (isAddress(name) || ZIP_CODE_PATTERN.test(row.text))) {
+      // An address above every name counts once, however many rows it has.
+      positionScore = candidates.length === 0 ? FIRST_POSITION_SCORE - 1.5 : positionScore - 1.5;
       continue;
     }
     const legibility = getLegibility(name);
-    const printScore = clampValue(row.height / textHeight - 1, 0, 1) - 6 * (1 - legibility);
+    const printScore = scorePrint(row.height / textHeight, legibility);
     candidates.push({name, row, score: positionScore + printScore + scoreName(name, row, rows)});
-    positionScore -= legibility > 0.7 && label.letters.length > 3 ? 1.2 : 0.1;
+    const isName = legibility > 0.7 && label.letters.length > 3 && !isSlogan(name);
+    positionScore -= isName ? 1.2 : 0.1;
   }
   return candidates;
 }
@@ -151,7 +151,7 @@ function listMentions(rows: TextRow[]): Candidate[] {
       ? readName(row)
       : DOMAIN_PATTERN.exec(row.text)?.[1];
     const isName = name !== undefined && name.length > 2 && getLegibility(name) === 1;
-    return isName && !isBoilerplate(createLabel(name)) && !NON_MERCHANT_PATTERN.test(name)
+    return isName && !isBoilerplate(name) && !NON_MERCHANT_PATTERN.test(name)
       ? {name, row, score: MENTION_SCORE}
       : [];
   });
