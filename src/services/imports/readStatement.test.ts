@@ -67,6 +67,24 @@ describe('OFX', () => {
     expect(fileRows).toEqual([['2027-03-13', 'A & B', -150]]);
   });
 
+  test('adds the memo to a name that says only how the payment was made', async () => {
+    const {rows} = await readTestStatement(
+      wrapTransactions(
+        '<STMTTRN><DTPOSTED>20270313<TRNAMT>-1.50<NAME>POS PURCHASE<MEMO>Paper Co</STMTTRN>',
+      ),
+    );
+
+    expect(rows[0].payee).toBe('POS PURCHASE Paper Co');
+  });
+
+  test('lists a balance that is written as a transaction', async () => {
+    const {rejectedRows} = await readTestStatement(
+      writeOfx({rows: [['2027-03-12', 'Saldo Anterior', 100000], ...ROWS]}),
+    );
+
+    expect(rejectedRows.map(row => row.reason)).toEqual(['balanceLine']);
+  });
+
   test('keeps the accounts of a file apart, each with its balance', async () => {
     const {rows, accounts} = await readTestStatement(
       writeOfx(

@@ -1,4 +1,3 @@
-import type {IsoDate} from '../../../utils/dates';
 import {getMinorDigits} from '../../../utils/money';
 import type {ProgressOptions} from '../../../utils/progress';
 import {memoise} from '../../../utils/memoise';
@@ -12,61 +11,27 @@ import type {
   RejectedRow,
   Rejection,
   Statement,
-  StatementAccount,
   StatementRow,
 } from '../statement';
+import {RowEntry, StatedBalances, findUnbookedEntries, summariseBalances} from './accountBalances';
 import {createAmountReader, parseAmountCell} from './amountReader';
 import {sampleRecords} from './profileColumns';
 import {CsvTable, getCell} from './readCsvTable';
 import {createCurrencyReader, createTextReader, mergeSurplusCells} from './rowReaders';
-import {BalanceEntry, MIN_AGREEMENT, fitRunningBalance} from './runningBalance';
 import type {CsvRecord} from './tokeniseCsv';
 import {findBalanceLabel, findUnbookedStatus} from './vocabulary';
-
-interface DatedEntry extends BalanceEntry {
-  date: IsoDate;
-}
-
-/** The balances that lines such as "Opening balance" state. */
-type StatedBalances = Partial<Record<'opening' | 'closing' | 'other', number>>;
 
 function describeRecord(cells: string[]): string {
   return cells.filter(Boolean).join(' ');
 }
 
-/** Derives the balances before and after the rows from a running balance or from balance lines. */
-function summariseBalances(entries: DatedEntry[], stated: StatedBalances): StatementAccount {
-  const fit = fitRunningBalance(entries);
-  const isProven = fit.agreement >= MIN_AGREEMENT;
-  const firstDate = entries[0]?.date ?? '';
-  const lastDate = entries.at(-1)?.date ?? '';
-  const isNewestFirst =
-    isProven && firstDate === lastDate ? fit.isNewestFirst : firstDate > lastDate;
-  const sign = isProven ? fit.sign : 1;
-
-  let openingBalance: number | null = null;
-  let closingAmount: number | null = null;
-  let closingDate = '';
-  let total = 0;
-  for (const {date, amount, balance} of isNewestFirst ? [...entries].reverse() : entries) {
-    total += amount;
-    closingDate = date > closingDate ? date : closingDate;
-    if (balance !== null) {
-      closingAmount = sign * balance + 0;
-      openingBalance ??= closingAmount - total;
-    } else if (closingAmount !== null) {
-      closingAmount += amount;
-    }
-  }
-  closingAmount = stated.closing === undefined ? closingAmount : sign * stated.closing;
-  return {
-    label: '',
-    openingBalance: stated.opening === undefined ? openingBalance : sign * stated.opening,
-    closingBalance:
-      closingAmount === null || closingDate === ''
-        ? null
-        : {date: closingDate, amount: closingAmount},
-  };
+/** A file without headings can state its balances in short first and last lines without text. */
+function isUnlabelledBalance({headings, records}: CsvTable, record: CsvRecord): boolean {
+  return (
+    (record === records[0] || record === records.at(-1)) &&
+    record.cells.length < headings.length &&
+    !headings.some(Boolean)
+  );
 }
 
 export async function convertCsvTable(
@@ -90,10 +55,9 @@ export async function convertCsvTable(
   );
   const balanceFormat = {...detectDecimalSeparator(balanceTokens, minorDigits), minorDigits};
 
-  const rows: StatementRow[] = [];
   const rejectedRows: RejectedRow[] = [];
-  const entries: DatedEntry[] = [];
-  const statedBalances: StatedBalances = {};
+  const entries: RowEntry[] = [];
+  const statedBalances = table.accountLabels.map((): StatedBalances => ({}));
 
   function readBalance(cells: string[]): number | null {
     return columns.balance === null
@@ -117,6 +81,10 @@ export async function convertCsvTable(
 
   /** Adds the record's row, or returns why it has none. */
   function convertRecord(record: CsvRecord): Rejection | null {
+    const {lineNumber, accountIndex = 0, rejectionReason} = record;
+    if (rejectionReason) {
+      return {reason: rejectionReason, value: describeRecord(record.cells)};
+    }
     const cells = mergeSurplusCells(table, columns, record.cells);
     if (cells === null || record === table.incompleteRecord) {
       return {
@@ -133,7 +101,11 @@ export async function convertCsvTable(
       date && payee ? findBalanceLabel(payee) : cells.map(findBalanceLabel).find(Boolean);
     if (label) {
       const balance = readBalance(cells) ?? (hasAmount ? writtenAmount : undefined);
-      statedBalances[label] = label === 'opening' ? (statedBalances.opening ?? balance) : balance;
+      const stated = statedBalances[accountIndex] ?? {};
+      stated[label] = label === 'opening' ? (stated.opening ?? balance) : balance;
+      return {reason: 'balanceLine', value: describeRecord(cells)};
+    }
+    if (date && payee === '' && isUnlabelledBalance(table, record)) {
       return {reason: 'balanceLine', value: describeRecord(cells)};
     }
     const status = statusColumn === -1 ? null : getUnbookedStatus(getCell(cells, statusColumn));
@@ -154,18 +126,8 @@ export async function convertCsvTable(
       return {reason: 'zeroAmount', value: payee};
     }
     const amount = isSignInverted ? -writtenAmount : writtenAmount;
-    rows.push({
-      lineNumber: record.lineNumber,
-      accountIndex: 0,
-      date,
-      amount,
-      payee,
-      note,
-      fitid: null,
-    });
-    if (columns.balance !== null) {
-      entries.push({date, amount, balance: readBalance(cells)});
-    }
+    const row: StatementRow = {lineNumber, accountIndex, date, amount, payee, note, fitid: null};
+    entries.push({row, amount, balance: readBalance(cells)});
     return null;
   }
 
@@ -182,15 +144,23 @@ export async function convertCsvTable(
     }
   });
 
-  const hasStatedBalances = Object.keys(statedBalances).length > 0;
-  const balanceEntries =
-    columns.balance === null && hasStatedBalances
-      ? rows.map(({date, amount}) => ({date, amount, balance: null}))
-      : entries;
+  const unbookedEntries = findUnbookedEntries(columns.balance === null ? [] : entries);
+  for (const {row} of unbookedEntries) {
+    rejectedRows.push({lineNumber: row.lineNumber, reason: 'pending', value: row.payee});
+  }
+  const bookedEntries = entries.filter(entry => !unbookedEntries.has(entry));
+  const accounts = table.accountLabels.map((label, index) => {
+    const stated = statedBalances[index] ?? {};
+    const hasBalances = columns.balance !== null || Object.keys(stated).length > 0;
+    const accountEntries = hasBalances
+      ? bookedEntries.filter(({row}) => row.accountIndex === index)
+      : [];
+    return {label, ...summariseBalances(accountEntries, stated)};
+  });
   return {
     format: 'csv',
-    accounts: [summariseBalances(balanceEntries, statedBalances)],
-    rows,
-    rejectedRows,
+    accounts,
+    rows: bookedEntries.map(({row}) => row),
+    rejectedRows: rejectedRows.sort((left, right) => left.lineNumber - right.lineNumber),
   };
 }

@@ -240,9 +240,10 @@ export function detectAmountColumns(
       );
       const fits = balanceColumns
         .filter(({index}) => !Object.values(candidate.columns).includes(index))
-        .map(column => ({column, agreement: fitBalanceColumn(amounts, column).agreement}))
+        .map(column => ({column, ...fitBalanceColumn(amounts, column)}))
         .filter(({agreement}) => agreement >= MIN_AGREEMENT && amounts.some(Boolean));
-      const proof = findBest(fits, ({agreement}) => agreement);
+      // A balance before each row also fits, in reverse, so the fit with sign 1 wins a tie.
+      const proof = findBest(fits, ({agreement, sign}) => agreement + sign / 1000);
       const score = candidate.score + (proof ? SCORES.provenByBalance * (1 + proof.agreement) : 0);
       return {columns: candidate.columns, balance: proof?.column ?? namedBalance, amounts, score};
     })

@@ -24,6 +24,14 @@ function measureInformation({texts}: ColumnProfile): number {
   return sumBy(words, word => (/\d/.test(word) || isCurrencyCode(word) ? 0 : word.length));
 }
 
+/** Returns the text columns without a heading that follow the last heading, at `lastIndex`. */
+function listContinuations({columns}: TableProfile, lastIndex: number): number[] {
+  const following = columns.slice(lastIndex + 1);
+  return following.every(({heading}) => heading === '')
+    ? following.filter(({kind}) => kind === 'text').map(({index}) => index)
+    : [];
+}
+
 /** Chooses the columns that name the payee and those that make up the note. */
 export function detectTextColumns(
   profile: TableProfile,
@@ -52,7 +60,8 @@ export function detectTextColumns(
   const descriptions = listColumns(namedColumns, 'description');
   const notes = listColumns(textColumns, 'note');
   if (descriptions.length > 0) {
-    return {counterparties, descriptions, notes};
+    const continuations = listContinuations(profile, Math.max(...descriptions));
+    return {counterparties, descriptions: [...descriptions, ...continuations], notes};
   }
 
   const unnamedColumns = textColumns.filter(({role}) => role === null || role === 'note');

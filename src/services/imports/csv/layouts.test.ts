@@ -79,6 +79,18 @@ const LAYOUTS = {
     'Date,Details,Amount|46459,Paper Co,-42.5|46460,Alder Lettings,1140|46461,Fuel Stop,-64.099999999999994',
   'dates without separators':
     'Date,Details,Amount|13032027,Paper Co,-42.50|14032027,Alder Lettings,1140|15032027,Fuel Stop,-64.10',
+  'a value date before the booking date':
+    'Value date,Date,Details,Amount|15/03/2027,13/03/2027,Paper Co,-42.50|16/03/2027,14/03/2027,Alder Lettings,1140|17/03/2027,15/03/2027,Fuel Stop,-64.10',
+  'the year only in the statement period':
+    'Period 20 December 2026 to 19 March 2027|Date,Details,Amount|13 Mar,Paper Co,-42.50|14 Mar,Alder Lettings,1140|15 Mar,Fuel Stop,-64.10',
+  'balances before and after each row':
+    '20270313,100.00,57.50,-42.50,Paper Co|20270314,57.50,1197.50,1140.00,Alder Lettings|20270315,1197.50,1133.40,-64.10,Fuel Stop',
+  'no heading and an unlabelled closing balance':
+    '13/03/2027;-42,50;Carte;Paper Co|14/03/2027;1140,00;Carte;Alder Lettings|15/03/2027;-64,10;Carte;Fuel Stop|31/03/2027;1133,40|',
+  'an amount after fees':
+    'Date,Details,Direction,Amount (after fees),Rate|13/03/2027,Paper Co,OUT,42.50,1.0|14/03/2027,Alder Lettings,IN,1140,1.0|15/03/2027,Fuel Stop,OUT,64.10,1.0',
+  'a description that continues in a column without a heading':
+    'Date,Amount,Details,|13/03/2027,-42.50,Paper,Co|14/03/2027,1140,Alder,Lettings|15/03/2027,-64.10,Fuel,Stop',
   'Spanish headings':
     'F. Operación;F. Valor;Concepto;Importe;Saldo|13/03/2027;13/03/2027;Paper Co;-42,50;57,50|14/03/2027;14/03/2027;Alder Lettings;1.140,00;1.197,50|15/03/2027;15/03/2027;Fuel Stop;-64,10;1.133,40',
   'Italian headings':

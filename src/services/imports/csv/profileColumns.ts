@@ -5,7 +5,7 @@ import {isValidDate} from '../parsing/parseDates';
 import {NumberFormat, isBlankCell, parseAmountCell} from './amountReader';
 import {CsvTable, getCell} from './readCsvTable';
 import type {CsvRecord} from './tokeniseCsv';
-import type {ColumnRole} from './vocabulary';
+import {ColumnRole, isMoneyRole, isValueDateHeading} from './vocabulary';
 
 /** A sample is this many runs of consecutive records, so that running balances can be checked. */
 const SAMPLE_RUN_COUNT = 4;
@@ -48,18 +48,18 @@ function isDateCell(table: CsvTable, text: string, column: number): boolean {
     : table.isDateText(text);
 }
 
-/** Returns the leftmost column that has a date in most rows. Booking dates precede value dates. */
+/** Returns the leftmost column that has a date in most rows, preferring booking to value dates. */
 function findDateColumn(table: CsvTable, records: CsvRecord[]): number | null {
-  const columns = table.headings.map((_, index) => {
+  const columns = table.headings.map((heading, index) => {
     const dates = records
       .map(({cells}) => getCell(cells, index))
       .filter(text => isDateCell(table, text, index));
     // A serial number can look like 20270312; a statement's own date is the same in every row.
     const isDoubtful = table.roles[index] === 'ignored' && !/\D/.test(dates.join(''));
     const isStatementDate =
-      /statement|export|period|auszug/i.test(table.headings[index] ?? '') &&
-      new Set(dates).size < 2;
-    return {index, dateCount: dates.length * (isDoubtful || isStatementDate ? 0.1 : 1)};
+      /statement|export|period|auszug/i.test(heading) && new Set(dates).size < 2;
+    const weight = isValueDateHeading(heading) ? 0.4 : 1;
+    return {index, dateCount: dates.length * (isDoubtful || isStatementDate ? 0.1 : weight)};
   });
   const maxCount = Math.max(...columns.map(({dateCount}) => dateCount));
   return columns.find(({dateCount}) => dateCount > maxCount / 2)?.index ?? null;
@@ -77,7 +77,6 @@ function profileColumn(
   const role = table.roles[index] ?? null;
   const {decimalSeparator} = detectDecimalSeparator(tokens, minorDigits);
   const format = {decimalSeparator, minorDigits};
-  const isMoneyRole = role === 'amount' || role === 'debit' || role === 'credit';
   const minCount = filledTexts.length * MIN_KIND_SHARE;
 
   let kind: ColumnProfile['kind'] = 'text';
@@ -87,7 +86,7 @@ function profileColumn(
     kind = 'date';
   } else if (
     tokens.length >= minCount ||
-    (isMoneyRole && filledTexts.some(text => /\d/.test(text)))
+    (isMoneyRole(role) && filledTexts.some(text => /\d/.test(text)))
   ) {
     kind = 'number';
   }
@@ -96,7 +95,7 @@ function profileColumn(
 }
 
 export function profileTable(table: CsvTable, minorDigits: number): TableProfile {
-  const sample = sampleRecords(table.records);
+  const sample = sampleRecords(table.records).filter(record => !record.rejectionReason);
   const dateColumn = findDateColumn(table, sample);
   const records =
     dateColumn === null

@@ -43,6 +43,11 @@ function detectSign(
   const fit = balanceColumn && fitBalanceColumn(amounts, balanceColumn);
   // A card's balance may be the amount owed, so it says nothing about the sign.
   const provenSign = fit && fit.agreement >= MIN_AGREEMENT && !isCardAccount ? fit.sign : null;
+  const rows = profile.records.map(({cells}, row) => ({
+    amount: amounts[row] ?? 0,
+    payee: getCell(cells, columns.counterparties[0] ?? columns.descriptions[0] ?? null),
+  }));
+  const cardSign = detectCardSign(rows.filter(row => row.amount !== 0));
 
   if (columns.amount === null) {
     const sides = profile.columns.filter(
@@ -54,18 +59,14 @@ function detectSign(
         role === 'credit' ||
         (!isCardAccount && tokens.some(({affixes}) => affixes.sign === -1)),
     );
-    return isKnown ? AS_WRITTEN : {isSignInverted: provenSign === -1, isAmbiguous: !provenSign};
+    const isSignInverted = isCardAccount ? cardSign.isSignInverted : provenSign === -1;
+    return isKnown ? AS_WRITTEN : {isSignInverted, isAmbiguous: !provenSign};
   }
 
   const amountColumn = profile.columns[columns.amount];
   if (columns.direction !== null || amountColumn?.tokens.some(({affixes}) => affixes.hasMarker)) {
     return AS_WRITTEN;
   }
-  const rows = profile.records.map(({cells}, row) => ({
-    amount: amounts[row] ?? 0,
-    payee: getCell(cells, columns.counterparties[0] ?? columns.descriptions[0] ?? null),
-  }));
-  const cardSign = detectCardSign(rows.filter(row => row.amount !== 0));
   const hasNegativeRepayment = rows.some(
     row => row.amount < 0 && /thank|rece|merci/i.test(row.payee) && isCardRepayment(row.payee),
   );

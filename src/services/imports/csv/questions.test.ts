@@ -75,6 +75,15 @@ describe('sign', () => {
     expect([result.requiredInputs, result.rows[0].amount]).toEqual([['sign'], -4250]);
   });
 
+  test('preselects the fuller of a card’s two unnamed amount columns as money out', async () => {
+    const {rows} = await readTestStatement(
+      '13/03/2027,Paper Co,,42.50\n14/03/2027,Kiosk,,9.00\n15/03/2027,Payment,-50.00,\n',
+      {isCardAccount: true},
+    );
+
+    expect(rows.map(row => row.amount)).toEqual([-4250, -900, 5000]);
+  });
+
   test('asks about two unnamed amount columns without a balance', async () => {
     const result = await readTestStatement('13/03/2027,Paper Co,42.50,\n14/03/2027,Alder,,90.00\n');
 
@@ -131,6 +140,30 @@ describe('rows that are left out', () => {
     );
 
     expect(rejectedRows.map(row => row.reason)).toEqual(['pending', 'cancelled']);
+  });
+
+  test('lists an authorisation that leaves the running balance unchanged', async () => {
+    const {rejectedRows} = await readTestStatement(
+      'Date,Details,Amount,Balance\n13/03/2027,A,-1.00,99.00\n14/03/2027,B,-2.00,97.00\n15/03/2027,Hold,-9.00,97.00\n16/03/2027,C,-3.00,94.00\n',
+    );
+
+    expect(rejectedRows).toEqual([{lineNumber: 4, reason: 'pending', value: 'Hold'}]);
+  });
+
+  test('keeps rows that share the balance at the end of their day', async () => {
+    const {rejectedRows} = await readTestStatement(
+      'Date,Details,Amount,Balance\n13/03/2027,A,-1.00,99.00\n14/03/2027,B,-2.00,88.00\n14/03/2027,C,-9.00,88.00\n16/03/2027,D,-3.00,85.00\n',
+    );
+
+    expect(rejectedRows).toEqual([]);
+  });
+
+  test('lists a date without a year that is outside the statement period', async () => {
+    const {rejectedRows} = await readTestStatement(
+      `01/03/2027 to 31/03/2027\n${createCsv('13 Mar,A,-1.00', '14 Mar,B,-1.00', '14 Jun,C,-1.00')}`,
+    );
+
+    expect(rejectedRows.map(row => row.reason)).toEqual(['invalidDate']);
   });
 
   test('lists a last line that was cut off', async () => {

@@ -3,10 +3,12 @@ import type {ProgressOptions} from '../../../utils/progress';
 import {memoise} from '../../../utils/memoise';
 import {countWhere, findBest, findMostFrequent} from '../iteration';
 import {AmountTokeniser, createAmountTokeniser} from '../parsing/parseAmounts';
-import {DateReader, createDateReader, isValidDate, readDate} from '../parsing/parseDates';
+import {DateReader, isValidDate, readDate} from '../parsing/parseDates';
 import {UnreadableStatementError} from '../statementErrors';
+import {isTableHeading, mergeTables} from './mergeTables';
+import {createPeriodDateReader} from './statementPeriod';
 import {CsvRecord, tokeniseCsv} from './tokeniseCsv';
-import {ColumnRole, findColumnRole} from './vocabulary';
+import {ColumnRole, findColumnRole, isMoneyRole} from './vocabulary';
 
 const DELIMITERS = [',', ';', '\t', '|', '~', ':'];
 /** The number of leading lines in which the delimiter and the heading are sought. */
@@ -24,6 +26,8 @@ export interface CsvTable {
   roles: (ColumnRole | null)[];
   /** The records below the heading. */
   records: CsvRecord[];
+  /** One for each table of the file; a single table has an empty label. */
+  accountLabels: string[];
   /** The last record, when the file stops in the middle of it. */
   incompleteRecord: CsvRecord | null;
   /** Whether decoding left other characters in place of letters. */
@@ -80,7 +84,7 @@ function findKnownHeadingIndex(head: CsvRecord[], readers: CellReaders): number 
       return [];
     }
     const roles = new Set(record.cells.map(findColumnRole).filter(Boolean));
-    const namesMoney = roles.has('amount') || roles.has('debit') || roles.has('credit');
+    const namesMoney = [...roles].some(isMoneyRole);
     const isHeading = roles.has('date') ? roles.size > 1 : namesMoney && roles.size > 2;
     return isHeading ? {index, roleCount: roles.size} : [];
   });
@@ -124,15 +128,20 @@ export async function readCsvTable(fileText: string, options: ProgressOptions): 
   const allRecords = await tokeniseCsv(text, await detectDelimiter(text, readers), options);
   const start = findTableStart(allRecords.slice(0, HEAD_LINE_COUNT), readers);
   const headingCells = start.isHeading ? (allRecords[start.index]?.cells ?? []) : [];
-  const records = allRecords
-    .slice(start.index + (start.isHeading ? 1 : 0))
-    .filter(({cells}) => cells[0] !== headingCells[0] || cells.join() !== headingCells.join());
+  const earlierIndex = allRecords
+    .slice(0, start.isHeading ? start.index : 0)
+    .findIndex(({cells}) => isTableHeading(cells));
+  const firstIndex = earlierIndex === -1 ? start.index : earlierIndex;
+  const titleRecords = allRecords.slice(0, firstIndex);
+  const {records, accountLabels} = mergeTables(allRecords, firstIndex, headingCells);
   const lastRecord = records.at(-1);
   if (!lastRecord) {
     throw new UnreadableStatementError('noTransactions');
   }
 
-  const datedRecords = records.slice(0, HEAD_LINE_COUNT).filter(record => hasDate(record, readers));
+  const datedRecords = records
+    .slice(0, HEAD_LINE_COUNT)
+    .filter(record => !record.rejectionReason && hasDate(record, readers));
   const usualWidth = findMostFrequent(datedRecords.map(({cells}) => cells.length));
   const width = Math.max(headingCells.length, usualWidth ?? lastRecord.cells.length);
   const headings = Array.from({length: width}, (_, index) => headingCells[index] ?? '');
@@ -145,13 +154,14 @@ export async function readCsvTable(fileText: string, options: ProgressOptions): 
   return {
     ...readers,
     format: 'csv',
-    titleRecords: allRecords.slice(0, start.index),
+    titleRecords,
     headings,
     roles: headings.map(findColumnRole),
     records,
+    accountLabels,
     incompleteRecord: isCutOff ? lastRecord : null,
     hasUnreadableText: UNREADABLE_CHARACTER.test(text),
-    readDate: createDateReader(),
+    readDate: createPeriodDateReader(titleRecords),
   };
 }
 

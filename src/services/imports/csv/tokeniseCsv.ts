@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import {ProgressOptions, reportProgress} from '../../../utils/progress';
+import type {RejectionReason} from '../statement';
 import {assertRowCount} from '../statementErrors';
 
 const CHUNK_LENGTH = 32_768;
@@ -13,6 +14,10 @@ export interface CsvRecord {
   cells: string[];
   /** Whether a quoted field is still open where the line ends. */
   hasOpenQuote?: boolean;
+  /** The index into `CsvTable.accountLabels`; absent for the first account. */
+  accountIndex?: number;
+  /** Set when the record's table is not one of booked transactions. */
+  rejectionReason?: RejectionReason;
 }
 
 interface Position {

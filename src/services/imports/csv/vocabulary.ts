@@ -19,6 +19,10 @@ export type ColumnRole =
   | 'type'
   | 'ignored';
 
+export function isMoneyRole(role: ColumnRole | null): boolean {
+  return role === 'amount' || role === 'debit' || role === 'credit';
+}
+
 /** A shorter Latin, Greek or Cyrillic term must be a whole word; others match inside compounds. */
 const MIN_SUBSTRING_LENGTH = 5;
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3040-\ud7af]/;
@@ -44,7 +48,7 @@ function createMatcher(...terms: string[]): (words: string) => boolean {
 }
 
 const namesAmount = createMatcher(
-  'amount amt value sum net gross total betrag umsatz bedrag montant importe importo monto valor',
+  'amount amt value sum net gross total netto brutto betrag umsatz bedrag montant importe importo monto valor',
   'montante belopp beløb beløp belob summa määrä kwota částka suma objem összeg iznos znesek tutar',
   'upphæð jumlah сумма сума ποσό סכום 金額 金额 금액',
 );
@@ -71,14 +75,14 @@ const LEADING_ROLES: [ColumnRole, (words: string) => boolean][] = [
     'date',
     createMatcher(
       'date datum dato data fecha dátum päivä tarih tanggal day dag buchungstag bokföringsdag',
-      'transaktionsdag wertstellung timestamp értéknap дата ημερομηνία תאריך',
+      'transaktionsdag umsatztag wertstellung timestamp értéknap дата ημερομηνία תאריך',
       '日付 取引日 利用日 年月日 日期 일자 거래일',
     ),
   ],
   [
     'balance',
     createMatcher(
-      'balance bal saldo solde sold kontostand zůstatek zostatok egyenleg bakiye stanje остаток',
+      'balance bal saldo solde sold kontostand guthaben zůstatek zostatok egyenleg bakiye stanje остаток',
       'баланс залишок υπόλοιπο יתרה 残高 余额 餘額 잔액',
     ),
   ],
@@ -106,7 +110,10 @@ const LEADING_ROLES: [ColumnRole, (words: string) => boolean][] = [
       'mcc tax vat mwst points quantity 番号',
     ),
   ],
-  ['fee', createMatcher('fee fees commission gebühr frais poplatek prowizja комиссия 手数料')],
+  [
+    'fee',
+    createMatcher('fee fees commission gebühr entgelt frais poplatek prowizja комиссия 手数料'),
+  ],
 ];
 
 const TRAILING_ROLES: [ColumnRole, (words: string) => boolean][] = [
@@ -132,7 +139,7 @@ const TRAILING_ROLES: [ColumnRole, (words: string) => boolean][] = [
   [
     'description',
     createMatcher(
-      'descri desc details detail narrati particulars text tekst beschreibung verwendungszweck',
+      'descri desc detail detalh detalle dettagli narrati particulars text tekst beschreibung verwendungszweck',
       'omschrijving libell intitul concepto concetto causale histórico lançamento beskriv rubrik',
       'forklaring selitys opis tytuł popis leírás açıklama keterangan title описание назначение',
       'περιγραφή תיאור 摘要 内容 적요 내용',
@@ -148,9 +155,12 @@ const TRAILING_ROLES: [ColumnRole, (words: string) => boolean][] = [
   ],
 ];
 
+/** In "Amount (after fees)", the fee only qualifies the amount. */
+const FEE_QUALIFIER = /\b(after|before|incl\w*|excl\w*|net of) fees?\b/;
+
 /** Returns what a column holds according to its heading, or null when the heading is unknown. */
 export function findColumnRole(heading: string): ColumnRole | null {
-  const words = normaliseWords(heading);
+  const words = normaliseWords(heading).replace(FEE_QUALIFIER, '');
   const leadingRole = LEADING_ROLES.find(([, isMatch]) => isMatch(words))?.[0];
   if (leadingRole) {
     return leadingRole;
@@ -175,6 +185,13 @@ const namesSettlement = createMatcher('net netto billing billed settle account a
 /** Returns whether `heading` marks, among several amounts, the one that reaches the account. */
 export function isSettledAmountHeading(heading: string): boolean {
   return namesSettlement(normaliseWords(heading));
+}
+
+const namesValueDate = createMatcher('value valor valeur valuta waluty wert wertstellung rente');
+
+/** Returns whether `heading` marks the date from which interest runs, not that of the booking. */
+export function isValueDateHeading(heading: string): boolean {
+  return namesValueDate(normaliseWords(heading));
 }
 
 function createWordSet(...words: string[]): Set<string> {
@@ -208,7 +225,7 @@ export function findDirection(text: string): Direction | null {
 
 const namesPending = createMatcher(
   'pending processing authorisation authorization uncleared vorgemerkt offen ausstehend en_attente',
-  'pendiente pendente reserv oczekuj blokada',
+  'pendiente pendente reserv venter afventer in_behandeling non_contabilizzat oczekuj blokada',
 );
 const namesCancelled = createMatcher(
   'declined failed denied reverted cancel rejected void voided abgelehnt storniert refusé annul',

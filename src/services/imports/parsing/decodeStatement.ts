@@ -36,13 +36,10 @@ function findFirstNonAsciiIndex(bytes: Uint8Array): number {
 
 function decodeText(bytes: Uint8Array): string {
   const nonAsciiIndex = findFirstNonAsciiIndex(bytes);
-  if (nonAsciiIndex === -1) {
-    return legacyHookDecode(bytes);
-  }
   const sampleStart = Math.max(0, nonAsciiIndex - SAMPLE_LEAD_BYTES);
-  const encoding = detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTES));
+  const sample = bytes.subarray(sampleStart, nonAsciiIndex === -1 ? 0 : sampleStart + SAMPLE_BYTES);
   try {
-    return legacyHookDecode(bytes, encoding ?? undefined);
+    return legacyHookDecode(bytes, detect(sample) ?? undefined);
   } catch {
     throw new UnreadableStatementError('binary');
   }

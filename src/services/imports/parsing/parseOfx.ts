@@ -3,7 +3,7 @@ import {ProgressOptions, reportProgress} from '../../../utils/progress';
 import {UnreadableStatementError, assertRowCount} from '../statementErrors';
 import {createAmountTokeniser} from './parseAmounts';
 import {createDateReader} from './parseDates';
-import type {RecordSource, SourceAccount, SourceRecord} from './recordSource';
+import {RecordSource, SourceAccount, SourceRecord, combineNameAndMemo} from './recordSource';
 
 const CHUNK_LENGTH = 32_768;
 const STATEMENT_TAGS = new Set(['stmtrs', 'ccstmtrs', 'invstmtrs']);
@@ -97,7 +97,7 @@ function createRecord(
   accountIndex: number,
 ): SourceRecord {
   const name = values.get('name') || values.get('extdname');
-  const memo = values.get('memo') ?? '';
+  const {payee, note} = combineNameAndMemo(name ?? '', values.get('memo') ?? '');
   // CURRENCY, unlike ORIGCURRENCY, says that the amount was not converted.
   const isUnconverted = values.has('currency') && Number(values.get('currate')) !== 1;
   const currency = (isUnconverted && values.get('cursym')) || statement.values.get('curdef');
@@ -106,12 +106,12 @@ function createRecord(
     accountIndex,
     dateText: values.get('dtposted') ?? '',
     amountText: values.get('trnamt') ?? '',
-    payee: name || memo,
-    note: name && memo !== name ? memo : '',
+    payee,
+    note,
     fitid: values.get('fitid') || null,
     currency: currency?.toUpperCase() || null,
     splits: [],
-    rejection: tag === 'stmttrnp' ? {reason: 'pending', value: name || memo} : undefined,
+    rejection: tag === 'stmttrnp' ? {reason: 'pending', value: payee} : undefined,
   };
 }
 

@@ -3,7 +3,7 @@ import {visitWithProgress} from '../iteration';
 import {assertRowCount} from '../statementErrors';
 import {createAmountTokeniser} from './parseAmounts';
 import {createDateReader} from './parseDates';
-import type {RecordSource, SourceAccount, SourceRecord} from './recordSource';
+import {RecordSource, SourceAccount, SourceRecord, combineNameAndMemo} from './recordSource';
 
 /** Sections that hold categories, securities, templates and the like in place of transactions. */
 const LIST_SECTION = /^type:\s*(cat|class|tag|memorized|security|prices|invitem|template|budget)/;
@@ -36,8 +36,8 @@ function readSplits({lines}: Block): SourceRecord['splits'] {
 
 function createRecord(block: Block, accountIndex: number, section: string): SourceRecord {
   const name = getField(block, 'P');
-  const memo = getField(block, 'M');
-  const payee = name || memo || getField(block, 'L');
+  const text = combineNameAndMemo(name, getField(block, 'M'));
+  const payee = text.payee || getField(block, 'L');
   const isInvestment = section.includes('invst');
   return {
     lineNumber: block.lineNumber,
@@ -45,7 +45,7 @@ function createRecord(block: Block, accountIndex: number, section: string): Sour
     dateText: getField(block, 'D'),
     amountText: getField(block, 'T') || getField(block, 'U'),
     payee,
-    note: name && memo !== name ? memo : '',
+    note: text.note,
     fitid: null,
     currency: null,
     splits: readSplits(block),

@@ -1,6 +1,8 @@
 // OFX and QIF name each field, so both are tokenised to one shape and converted by the same code.
 import {getMinorDigits} from '../../../utils/money';
+import {isBoilerplateOnly} from '../../../utils/payee';
 import type {ProgressOptions} from '../../../utils/progress';
+import {findBalanceLabel} from '../csv/vocabulary';
 import {visitWithProgress} from '../iteration';
 import type {ParseSettings, Rejection, Statement, StatementRow} from '../statement';
 import {isOtherCurrency} from './currencies';
@@ -41,6 +43,16 @@ export interface RecordSource {
   tokeniseAmount: AmountTokeniser;
 }
 
+/** Returns a record's payee and note. The memo names the payee when the name does not. */
+export function combineNameAndMemo(name: string, memo: string): {payee: string; note: string} {
+  if (name === '' || memo === '' || memo === name) {
+    return {payee: name || memo, note: ''};
+  }
+  return isBoilerplateOnly(name)
+    ? {payee: memo.includes(name) ? memo : `${name} ${memo}`, note: ''}
+    : {payee: name, note: memo};
+}
+
 export async function convertRecords(
   source: RecordSource,
   settings: ParseSettings,
@@ -59,6 +71,9 @@ export async function convertRecords(
     const {lineNumber, accountIndex, payee, note, fitid, isOpeningBalance} = record;
     if (record.rejection) {
       return record.rejection;
+    }
+    if (!isOpeningBalance && findBalanceLabel(payee)) {
+      return {reason: 'balanceLine', value: payee};
     }
     if (isOtherCurrency(record.currency, currency)) {
       return {reason: 'otherCurrency', value: record.currency};
