@@ -4,6 +4,7 @@ import type {Session} from '../../database/database';
 import {suggestions, transactions} from '../../database/schema';
 import type {Suggestion, TransactionRecord} from '../../types';
 import {splitIntoChunks} from '../../utils/collections';
+import {ProgressOptions, reportProgress} from '../../utils/progress';
 import {visitInTimeSlices} from '../../utils/timeSlices';
 import type {ReferenceData} from '../settings/referenceData';
 import {SUGGESTION_FIELD, loadTransactions} from '../transactions/loadTransactions';
@@ -55,6 +56,7 @@ export async function recategoriseTransactions(
   session: Session,
   reference: ReferenceData,
   condition: SQL = sql`true`,
+  options: ProgressOptions = {},
 ): Promise<TransactionRecord[]> {
   const {id, payee, normPayee, note, amount, status} = transactions;
   const rows = await selectRows(
@@ -71,7 +73,8 @@ export async function recategoriseTransactions(
     rows.map(row => row.normPayee),
   );
   const previousRecords: TransactionRecord[] = [];
-  for (const chunk of splitIntoChunks(rows, RECORDS_PER_CHUNK)) {
+  for (const [index, chunk] of splitIntoChunks(rows, RECORDS_PER_CHUNK).entries()) {
+    await reportProgress(options, (index * RECORDS_PER_CHUNK) / rows.length);
     const changes = new Map<number, Suggestion | null>();
     await visitInTimeSlices(chunk, row => {
       const suggestion = categorise(row) ?? retainSuggestion(reference, row);

@@ -4,6 +4,7 @@ import type {Database, Session} from '../../database/database';
 import {rules} from '../../database/schema';
 import type {Rule} from '../../types';
 import {requireValue} from '../../utils/collections';
+import type {ProgressOptions} from '../../utils/progress';
 import {loadReferenceData} from '../settings/referenceData';
 import {loadRules} from './categoriser';
 import {IS_DECIDED_BY_RULE, recategoriseTransactions} from './recategorise';
@@ -47,15 +48,20 @@ async function storeRuleAt(
   );
 }
 
-async function reapplyRules(session: Session, condition: SQL): Promise<number> {
+async function reapplyRules(
+  session: Session,
+  condition: SQL,
+  options?: ProgressOptions,
+): Promise<number> {
   const reference = await loadReferenceData(session);
-  return (await recategoriseTransactions(session, reference, condition)).length;
+  return (await recategoriseTransactions(session, reference, condition, options)).length;
 }
 
 export function saveRule(
   database: Database,
   input: RuleInput,
   {isAppliedToExisting = true, isFirst = false}: SaveRuleOptions = {},
+  options?: ProgressOptions,
 ): Promise<SavedRule> {
   return database.write(async session => {
     const {field, op, categoryId} = input;
@@ -75,34 +81,56 @@ export function saveRule(
     const isCandidate = createCandidateFilter(condition);
     const isAffected =
       input.id === undefined ? isCandidate : sql`(${isCandidate} or ${IS_DECIDED_BY_RULE})`;
-    return {rule, changedCount: isAppliedToExisting ? await reapplyRules(session, isAffected) : 0};
+    const changedCount = isAppliedToExisting ? await reapplyRules(session, isAffected, options) : 0;
+    return {rule, changedCount};
   });
 }
 
 /** Moves a rule to `index` in the order in which rules are tried. */
-export function moveRule(database: Database, ruleId: number, index: number): Promise<void> {
+export function moveRule(
+  database: Database,
+  ruleId: number,
+  index: number,
+  options?: ProgressOptions,
+): Promise<void> {
   return database.write(async session => {
     const orderedRules = await loadRules(session);
     const rule = requireValue(orderedRules[findRuleIndex(orderedRules, ruleId)], `Rule ${ruleId}`);
     await storeRuleAt(session, orderedRules, rule, Math.max(index, 0));
-    await reapplyRules(session, sql`${createCandidateFilter(rule)} and ${IS_DECIDED_BY_RULE}`);
+    await reapplyRules(
+      session,
+      sql`${createCandidateFilter(rule)} and ${IS_DECIDED_BY_RULE}`,
+      options,
+    );
   });
 }
 
 /** Deletes a rule, and withdraws it from the unconfirmed transactions that it categorised. */
-export function deleteRule(database: Database, rule: Rule): Promise<void> {
+export function deleteRule(
+  database: Database,
+  rule: Rule,
+  options?: ProgressOptions,
+): Promise<void> {
   return database.write(async session => {
     await session.db.delete(rules).where(eq(rules.id, rule.id));
-    await reapplyRules(session, sql`${createCandidateFilter(rule)} and ${IS_DECIDED_BY_RULE}`);
+    await reapplyRules(
+      session,
+      sql`${createCandidateFilter(rule)} and ${IS_DECIDED_BY_RULE}`,
+      options,
+    );
   });
 }
 
 /** Undoes `deleteRule`. */
-export function restoreRule(database: Database, rule: Rule): Promise<void> {
+export function restoreRule(
+  database: Database,
+  rule: Rule,
+  options?: ProgressOptions,
+): Promise<void> {
   return database.write(async session => {
     const orderedRules = await loadRules(session);
     const index = orderedRules.filter(other => other.priority < rule.priority).length;
     await storeRuleAt(session, orderedRules, rule, index);
-    await reapplyRules(session, createCandidateFilter(rule));
+    await reapplyRules(session, createCandidateFilter(rule), options);
   });
 }

@@ -72,6 +72,17 @@ describe('accepting all suggestions', () => {
     expect(await listItems(books)).toMatchObject([{displayPayee: 'Zorba'}]);
   });
 
+  test('leaves an unlikely suggestion', async () => {
+    const books = await createTestBooks();
+    await addTestBankLine(books, {
+      suggestion: createTestSuggestion(books.categoryIds.office, 0.31),
+    });
+
+    await acceptAllSuggestions(books.database);
+
+    expect(await listItems(books)).toHaveLength(1);
+  });
+
   test('can be undone', async () => {
     const books = await addSuggestedAndUnknownLines();
     const expectedRecords = await readAllTransactions(books);

@@ -7,6 +7,7 @@ import type {Suggestion, Transaction} from '../../types';
 import type {ProgressOptions} from '../../utils/progress';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
 import {confirmCategories} from '../transactions/bulkActions';
+import {isLikelySuggestion} from '../transactions/likelySuggestion';
 import {SUGGESTION_FIELD} from '../transactions/loadTransactions';
 import {Change, writeChange} from '../transactions/undoChange';
 import {TransferProposal, listTransferProposals} from './transferProposals';
@@ -114,7 +115,7 @@ export function categorisePayeeGroup(
   });
 }
 
-/** Confirms the suggestion of every group that has one. */
+/** Confirms the suggestion of every group that has a likely one. */
 export function acceptAllSuggestions(
   database: Database,
   options?: ProgressOptions,
@@ -124,7 +125,9 @@ export function acceptAllSuggestions(
     const proposals = await listTransferProposals(session, reference);
     const groups = await listPayeeGroups(session, reference, proposals);
     const categoryIds = new Map(
-      groups.map(group => [formatGroupKey(group), group.suggestion?.categoryId]),
+      groups
+        .filter(group => isLikelySuggestion(group.suggestion))
+        .map(group => [formatGroupKey(group), group.suggestion?.categoryId]),
     );
     const chooseCategoryId = (key: PayeeGroupKey): number | null =>
       categoryIds.get(formatGroupKey(key)) ?? null;

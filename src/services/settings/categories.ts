@@ -5,6 +5,7 @@ import type {Database, Session} from '../../database/database';
 import {categories, suggestions, transactions} from '../../database/schema';
 import type {Category} from '../../types';
 import {requireValue} from '../../utils/collections';
+import type {ProgressOptions} from '../../utils/progress';
 import {recategoriseTransactions} from '../categorisation/recategorise';
 import {SYSTEM_ACCOUNTS, getCategoryClass} from '../ledger/ledgerAccounts';
 import {isCategoryTypeFixed, repostCategory} from './categoryType';
@@ -67,7 +68,11 @@ export function proposeLedgerCode(reference: ReferenceData, type: Category['type
  * Saves a category. Moving it to another class of account posts its transactions again, so a locked
  * one prevents that.
  */
-export function saveCategory(database: Database, input: CategoryInput): Promise<Category> {
+export function saveCategory(
+  database: Database,
+  input: CategoryInput,
+  options: ProgressOptions = {},
+): Promise<Category> {
   return database.write(async session => {
     const reference = await loadReferenceData(session);
     const previous = input.id === undefined ? null : getCategory(reference, input.id);
@@ -85,7 +90,7 @@ export function saveCategory(database: Database, input: CategoryInput): Promise<
       if (await isCategoryTypeFixed(session, previous)) {
         throw new FixedCategoryTypeError(previous.id);
       }
-      await repostCategory(session, previous, category.type);
+      await repostCategory(session, previous, category.type, options);
     }
     return category;
   });

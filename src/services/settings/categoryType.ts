@@ -4,6 +4,7 @@ import type {Session} from '../../database/database';
 import {categories, rules, splitLines, transactions} from '../../database/schema';
 import type {Category, SplitLine, TransactionRecord} from '../../types';
 import {splitIntoChunks} from '../../utils/collections';
+import {ProgressOptions, reportProgress} from '../../utils/progress';
 import {loadTransactions} from '../transactions/loadTransactions';
 import {storeTransactions} from '../transactions/storeTransactions';
 import {NO_TAX, isTaxPostedFor} from '../transactions/tax';
@@ -44,6 +45,7 @@ export async function repostCategory(
   session: Session,
   previous: Category,
   type: Category['type'],
+  options: ProgressOptions,
 ): Promise<void> {
   const reference = await loadReferenceData(session);
 
@@ -71,7 +73,8 @@ export async function repostCategory(
       (select ${splitLines.transactionId} from ${splitLines} where ${splitLines.categoryId} = ${previous.id})`,
   );
   const ids = rows.map(row => row.id);
-  for (const chunk of splitIntoChunks(ids, RECORDS_PER_CHUNK)) {
+  for (const [index, chunk] of splitIntoChunks(ids, RECORDS_PER_CHUNK).entries()) {
+    await reportProgress(options, (index * RECORDS_PER_CHUNK) / ids.length);
     const records = await loadTransactions(session, chunk);
     await storeTransactions(session, reference, records.map(convertRecord));
   }

@@ -100,6 +100,11 @@ async function addRecords(target) {
     payee: 'ZX TRADING',
     suggestion: createTestSuggestion(office, 0.2),
   });
+  await addTestBankLine(target, {
+    ...LOCKED,
+    payee: 'QUILL STORE',
+    suggestion: createTestSuggestion(office, 0.7),
+  });
   return {
     rule,
     laterRule,

@@ -7,6 +7,7 @@ import {recategoriseSimilarPayees} from '../categorisation/recategorise';
 import {resolveDuplicateItems} from '../inbox/reviewItems';
 import {isDateLocked} from '../settings/lockDate';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
+import {isLikelySuggestion} from './likelySuggestion';
 import {loadTransactions} from './loadTransactions';
 import {removeTransactions} from './removeTransactions';
 import {storeTransactions} from './storeTransactions';
@@ -81,7 +82,7 @@ export function categoriseTransactions(
   );
 }
 
-/** Confirms the applied category of each transaction, or else its suggestion. */
+/** Confirms the applied category of each transaction, or else its likely suggestion. */
 export function confirmTransactions(
   database: Database,
   ids: number[],
@@ -95,7 +96,8 @@ export function confirmTransactions(
       suggestion,
     }: TransactionRecord): number | null => {
       const suggested = suggestion && reference.categories.get(suggestion.categoryId);
-      const suggestedId = suggested && !suggested.archived ? suggested.id : null;
+      const suggestedId =
+        suggested && !suggested.archived && isLikelySuggestion(suggestion) ? suggested.id : null;
       return status === 'confirmed' ? null : (categoryId ?? suggestedId);
     };
     return confirmCategories(session, reference, ids, chooseCategoryId, options);
