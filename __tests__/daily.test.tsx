@@ -9,6 +9,7 @@ import {
   renderApp,
 } from '../dev/testing/renderApp';
 import {addTestTransaction, createTestBooks} from '../dev/testing/testBooks';
+import {issueTestDocument} from '../dev/testing/testInvoices';
 import {addTestReceipt} from '../dev/testing/testReceipts';
 import {
   addTestBankLine,
@@ -93,6 +94,30 @@ describe('editor', () => {
     expect(record).toMatchObject({categoryId: books.categoryIds.travel, status: 'confirmed'});
   });
 
+  test('saves a note without confirming the suggestion', async () => {
+    const books = await addSuggestedLines();
+    await renderApp(books);
+    await openRoute('TransactionEditor', {transactionId: 1});
+
+    await enterText('Note', 'Ask Sam');
+    await pressButton('Save only');
+
+    await screen.findByText('Transaction saved');
+    const [record] = await readAllTransactions(books);
+    expect(record).toMatchObject({note: 'Ask Sam', status: 'uncategorised'});
+  });
+
+  test('does not preselect an unlikely suggestion', async () => {
+    const books = await createTestBooks();
+    await addTestBankLine(books, {suggestion: createTestSuggestion(books.categoryIds.meals, 0.31)});
+    await renderApp(books);
+
+    await openRoute('TransactionEditor', {transactionId: 1});
+
+    await screen.findByRole('button', {name: 'Meals 31%'});
+    expect(screen.getByText('Choose a category')).toBeOnTheScreen();
+  });
+
   test('completes the payee from earlier transactions', async () => {
     const books = await createTestBooks();
     await addTestTransaction(books, {categoryId: books.categoryIds.office});
@@ -166,6 +191,23 @@ describe('inbox', () => {
         params: {receiptId: 1},
       }),
     );
+  });
+
+  test('moves to the next item after an overdue invoice is paid', async () => {
+    const books = await createTestBooks();
+    await issueTestDocument(books, {dueDate: '2027-03-20'});
+    await issueTestDocument(books, {dueDate: '2027-03-21'});
+    books.clock.setToday('2027-03-25');
+    await renderApp(books);
+    await pressButton(/INV-0001/);
+    await pressButton('Record payment');
+    await pressButton('Save payment');
+    await screen.findByText('Paid');
+
+    await pressButton('Back');
+
+    await screen.findByText('Last one');
+    expect(screen.getByRole('button', {name: /INV-0002/})).toBeOnTheScreen();
   });
 
   test('links opposite amounts in two accounts as a transfer', async () => {

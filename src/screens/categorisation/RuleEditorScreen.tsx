@@ -7,6 +7,7 @@ import {AmountField, SelectField, TextField} from '../../components/forms/fields
 import {FormScreen} from '../../components/forms/FormScreen';
 import {PillField} from '../../components/forms/PillField';
 import {useUnsavedChangesGuard} from '../../components/forms/useUnsavedChangesGuard';
+import {useProgressDialog} from '../../components/ProgressDialog';
 import {QueryScreen} from '../../components/QueryScreen';
 import {listCategoryOptions} from '../../components/sheets/referenceOptions';
 import {showToast} from '../../components/toast';
@@ -40,6 +41,7 @@ function RuleForm({title, rule, draft = {}}: RuleFormProps): ReactNode {
   const database = useDatabase();
   const formatter = useFormatter();
   const reference = useReferenceData();
+  const runWithProgress = useProgressDialog();
   const {control, clearErrors, formState, handleSubmit, setValue} = useForm({
     resolver: zodResolver(createRuleSchema(formatter)),
     defaultValues: createRuleValues(formatter, rule ?? draft),
@@ -48,7 +50,9 @@ function RuleForm({title, rule, draft = {}}: RuleFormProps): ReactNode {
   const leaveScreen = useUnsavedChangesGuard(formState.isDirty);
   const save = useAction(
     ({isAppliedToExisting, isFirst, ...input}: RuleSubmission) =>
-      saveRule(database, {...input, id: rule?.id}, {isAppliedToExisting, isFirst}),
+      runWithProgress('Applying the rule', options =>
+        saveRule(database, {...input, id: rule?.id}, {isAppliedToExisting, isFirst}, options),
+      ),
     {
       onSuccess({changedCount}) {
         showToast(
@@ -60,13 +64,19 @@ function RuleForm({title, rule, draft = {}}: RuleFormProps): ReactNode {
       },
     },
   );
-  const restore = useAction((deletedRule: Rule) => restoreRule(database, deletedRule));
-  const remove = useAction((deletedRule: Rule) => deleteRule(database, deletedRule), {
-    onSuccess(_, deletedRule) {
-      showToast('Rule deleted', {title: 'Undo', onPress: () => restore.run(deletedRule)});
-      leaveScreen();
+  const restore = useAction((deletedRule: Rule) =>
+    runWithProgress('Restoring the rule', options => restoreRule(database, deletedRule, options)),
+  );
+  const remove = useAction(
+    (deletedRule: Rule) =>
+      runWithProgress('Deleting the rule', options => deleteRule(database, deletedRule, options)),
+    {
+      onSuccess(_, deletedRule) {
+        showToast('Rule deleted', {title: 'Undo', onPress: () => restore.run(deletedRule)});
+        leaveScreen();
+      },
     },
-  });
+  );
 
   function resetForField(newField: Rule['field']): void {
     // `field` is still the previous field here. Text and amounts share no operator list or value.

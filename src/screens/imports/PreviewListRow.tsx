@@ -12,6 +12,7 @@ import {describeRejection} from '../../services/imports/describeRejection';
 import type {PreviewRow} from '../../services/imports/preview';
 import type {RejectedRow, RejectionReason} from '../../services/imports/statement';
 import {sizes} from '../../theme/tokens';
+import {formatPayee} from '../transactions/wording';
 import {describeCategory, describeFlag, describeLink} from './describeRow';
 
 interface PreviewListRowProps {
@@ -41,7 +42,7 @@ export function PreviewListRow({
   const formatter = useFormatter();
   const reference = useReferenceData();
   const {date, amount} = row.source;
-  const {displayPayee} = row.names;
+  const displayPayee = formatPayee(row.names.displayPayee);
   const dateText = formatter.formatDate(
     date,
     useToday().slice(0, 4) === date.slice(0, 4) ? 'short' : 'medium',

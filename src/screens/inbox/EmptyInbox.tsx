@@ -8,7 +8,7 @@ import type {InboxSummary} from '../../services/inbox/inboxSummary';
 import {lightColors, useColors} from '../../theme';
 import {formatCount} from '../../utils/text';
 import {ImportButton} from '../transactions/ImportButton';
-import {useMonthName} from './SummaryCard';
+import {useMonthName} from './useMonthName';
 
 function EmptyTray(): ReactNode {
   const {accent, card, onPrimary} = useColors();
@@ -30,7 +30,7 @@ function EmptyTray(): ReactNode {
 
 export function EmptyInbox({summary}: {summary: InboxSummary | undefined}): ReactNode {
   const navigation = useNavigation();
-  const monthName = useMonthName(summary?.months.at(-1)?.month);
+  const monthName = useMonthName(summary);
   const automaticCount = summary?.automaticCount ?? 0;
   const idleMessage = summary?.hasTransactions
     ? 'Your books are up to date.'

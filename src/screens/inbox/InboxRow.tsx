@@ -12,7 +12,7 @@ import {getSignedAmount} from '../../utils/money';
 import {createThemedStyles, sizes} from '../../theme';
 import {PALETTE} from '../../utils/palette';
 import {formatCount} from '../../utils/text';
-import {formatConfidence} from '../transactions/ExplanationCard';
+import {formatConfidence, formatPayee} from '../transactions/wording';
 import {useAcceptTransfer, useCategoriseGroup} from './useInboxActions';
 
 interface RowProps<Item> {
@@ -44,7 +44,7 @@ function CategoryRow({item, onPress}: RowProps<InboxItemOf<'category'>>): ReactN
     : 'Needs a category';
   return (
     <ListRow
-      title={displayPayee || 'No description'}
+      title={formatPayee(displayPayee)}
       subtitle={`${amount} · ${question}`}
       leading={<CategoryAvatar categoryId={suggestion?.categoryId ?? null} />}
       hasChevron={!suggestion}
@@ -82,7 +82,7 @@ function DuplicateRow({item, onPress}: RowProps<InboxItemOf<'duplicate'>>): Reac
   const [firstDay, secondDay] = item.dates.map(date => formatDate(date, 'short'));
   return (
     <ListRow
-      title={item.displayPayee}
+      title={formatPayee(item.displayPayee)}
       subtitle={firstDay === secondDay ? `Twice on ${firstDay}` : `${firstDay} and ${secondDay}`}
       leading={<IconAvatar icon="content-duplicate" color={PALETTE.purple} />}
       trailing={<MoneyText amount={getSignedAmount(item)} isSigned />}

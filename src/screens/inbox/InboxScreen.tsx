@@ -11,48 +11,28 @@ import {contentStyles} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {TabScreen} from '../../components/TabScreen';
 import {TextButton} from '../../components/TextButton';
-import {useDatabase} from '../../context/BooksContext';
 import {useBooksQuery} from '../../context/useBooksQuery';
 import {InboxSummary, loadInboxSummary} from '../../services/inbox/inboxSummary';
-import type {InboxItem} from '../../services/inbox/loadInbox';
-import {acceptAllSuggestions} from '../../services/inbox/payeeGroups';
-import {sumBy} from '../../utils/collections';
 import {PALETTE} from '../../utils/palette';
 import {formatCount} from '../../utils/text';
 import {ModelProgress} from '../ai/ModelProgress';
 import {BackupReminder} from '../backup/BackupReminder';
-import {useBulkRunner} from '../transactions/useBulkActions';
-import {useChangeAction} from '../transactions/useChangeAction';
+import {AcceptAllButton} from './AcceptAllButton';
 import {EmptyInbox} from './EmptyInbox';
 import {InboxRow} from './InboxRow';
-import {SummaryCard, useMonthName} from './SummaryCard';
+import {SummaryCard} from './SummaryCard';
 import {CATEGORY_SECTION, InboxEntry, createInboxEntries} from './inboxEntries';
 import {useInbox} from './useInbox';
+import {useMonthName} from './useMonthName';
 import {useOpenItem} from './useOpenItem';
 
 const ANIMATION_MS = 200;
 const ROW_EXIT = SlideOutRight.duration(ANIMATION_MS);
 const ROW_MOVE = LinearTransition.duration(ANIMATION_MS);
 
-function AcceptAllButton({items}: {items: InboxItem[]}): ReactNode {
-  const database = useDatabase();
-  const runBulk = useBulkRunner();
-  const suggestedCount = sumBy(items, item =>
-    item.kind === 'category' && item.suggestion ? item.transactionCount : 0,
-  );
-  const acceptAll = useChangeAction(
-    () =>
-      runBulk('Accepting suggestions', suggestedCount, options =>
-        acceptAllSuggestions(database, options),
-      ),
-    {describeChange: ({changedCount}) => `${formatCount(changedCount, 'transaction')} confirmed`},
-  );
-  return suggestedCount > 0 && <TextButton title="Accept all" onPress={acceptAll.run} />;
-}
-
 function SortedForYouRow({summary}: {summary: InboxSummary}): ReactNode {
   const navigation = useNavigation();
-  const monthName = useMonthName(summary.months.at(-1)?.month);
+  const monthName = useMonthName(summary);
   return (
     <RowCard style={styles.sortedCard}>
       <ListRow

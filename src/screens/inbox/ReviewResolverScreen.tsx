@@ -8,7 +8,8 @@ import type {InboxItem} from '../../services/inbox/loadInbox';
 import {formatCount} from '../../utils/text';
 import {CategoryResolver} from './resolvers/CategoryResolver';
 import {DuplicateResolver} from './resolvers/DuplicateResolver';
-import {ExternalResolver} from './resolvers/ExternalResolver';
+import {OverdueResolver} from './resolvers/OverdueResolver';
+import {ReceiptResolver} from './resolvers/ReceiptResolver';
 import type {ResolverProps} from './resolvers/ResolverScreen';
 import {TransferResolver} from './resolvers/TransferResolver';
 import {useInbox} from './useInbox';
@@ -21,8 +22,10 @@ function Resolver({item, ...props}: ResolverProps<InboxItem>): ReactNode {
       return <TransferResolver item={item} {...props} />;
     case 'duplicate':
       return <DuplicateResolver item={item} {...props} />;
-    default:
-      return <ExternalResolver item={item} {...props} />;
+    case 'overdue':
+      return <OverdueResolver item={item} {...props} />;
+    case 'receipt':
+      return <ReceiptResolver item={item} {...props} />;
   }
 }
 

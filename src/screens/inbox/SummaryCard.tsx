@@ -5,22 +5,13 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {MoneyText} from '../../components/MoneyText';
 import {Touchable} from '../../components/Touchable';
-import {useFormatter} from '../../context/BusinessContext';
-import {useToday} from '../../context/PlatformContext';
 import type {InboxSummary} from '../../services/inbox/inboxSummary';
 import type {MonthProfit} from '../../services/ledger/ledgerTotals';
 import {ColorName, createThemedStyles} from '../../theme';
+import {useMonthName} from './useMonthName';
 
 const CHART_HEIGHT = 42;
 const MIN_BAR_HEIGHT = 3;
-
-/** Returns the name of `month` (YYYY-MM), with its year unless that is the current one. */
-export function useMonthName(month: string | undefined): string {
-  const {formatDate} = useFormatter();
-  const today = useToday();
-  const date = month ? `${month}-01` : today;
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear');
-}
 
 /** One bar a month. A loss hangs below the baseline. */
 function ProfitBars({months}: {months: MonthProfit[]}): ReactNode {
@@ -75,7 +66,7 @@ export function SummaryCard({summary}: {summary: InboxSummary | undefined}): Rea
   const styles = useStyles();
   const navigation = useNavigation();
   const current = summary?.months.at(-1);
-  const monthName = useMonthName(current?.month);
+  const monthName = useMonthName(summary);
   return (
     <Touchable
       accessibilityHint="Opens your reports"

@@ -3,7 +3,7 @@ import {groupBy} from '../../utils/collections';
 
 export const CATEGORY_SECTION = 'Check the category';
 
-export const SECTION_TITLES: Record<InboxItem['kind'], string> = {
+const SECTION_TITLES: Record<InboxItem['kind'], string> = {
   transfer: CATEGORY_SECTION,
   category: CATEGORY_SECTION,
   duplicate: 'Possible duplicates',

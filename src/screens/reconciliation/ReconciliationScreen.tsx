@@ -15,7 +15,6 @@ import {Notice} from '../../components/Notice';
 import {QueryScreen} from '../../components/QueryScreen';
 import {QueryView} from '../../components/QueryView';
 import {SectionHeader} from '../../components/SectionHeader';
-import {TextButton} from '../../components/TextButton';
 import {showToast} from '../../components/toast';
 import {useDatabase} from '../../context/BooksContext';
 import {useFormatter, useReferenceData} from '../../context/BusinessContext';
@@ -39,8 +38,8 @@ import {
   formatBalanceInput,
   listSignOptions,
 } from '../settings/accounts/balanceInput';
-import {CauseRow} from './CauseRow';
 import {ComparisonCard} from './ComparisonCard';
+import {LikelyCauses} from './LikelyCauses';
 
 const TITLE = 'Reconcile';
 
@@ -123,33 +122,11 @@ function StatementForm({accountId, proposal, reconciliationId}: StatementFormPro
       <>
         <ComparisonCard comparison={comparison} />
         {comparison.causes.length > 0 && (
-          <View>
-            <SectionHeader
-              title="Likely causes"
-              trailing={
-                <TextButton
-                  title="See all entries"
-                  onPress={() =>
-                    navigation.navigate('LedgerEntries', {
-                      title: account.name,
-                      filter: comparison.periodFilter,
-                    })
-                  }
-                />
-              }
-            />
-            <RowCard>
-              {comparison.causes.map((cause, index) => (
-                <CauseRow
-                  key={index}
-                  cause={cause}
-                  statement={comparison.statement}
-                  difference={comparison.difference}
-                  onSwitchSign={() => setValue('isOwed', !isOwed)}
-                />
-              ))}
-            </RowCard>
-          </View>
+          <LikelyCauses
+            accountName={account.name}
+            comparison={comparison}
+            onSwitchSign={() => setValue('isOwed', !isOwed)}
+          />
         )}
       </>
     );

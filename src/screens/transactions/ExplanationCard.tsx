@@ -8,6 +8,7 @@ import {Pill, PillGroup} from '../../components/Pill';
 import {useReferenceData} from '../../context/BusinessContext';
 import {AUTO_APPLY_CONFIDENCE} from '../../services/transactions/transactionRecord';
 import type {Suggestion} from '../../types';
+import {formatConfidence} from './wording';
 
 const SOURCE_NAMES: Record<Suggestion['source'], string> = {
   rule: 'Applied by rule',
@@ -23,11 +24,6 @@ interface ExplanationCardProps {
   categoryId: number | null;
   /** Without it, the other categories are not offered. */
   onChooseCategory?: (categoryId: number) => void;
-}
-
-/** Rounds down, so that a confidence below a threshold never reads as reaching it. */
-export function formatConfidence(confidence: number): string {
-  return `${Math.floor(Math.round(confidence * 1000) / 10)}%`;
 }
 
 /** Shows the stored reasons for a suggestion: its source, confidence, influences and alternatives. */

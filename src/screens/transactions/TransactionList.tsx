@@ -9,6 +9,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {useFormatter, useReferenceData} from '../../context/BusinessContext';
 import {useToday} from '../../context/PlatformContext';
 import {isDateLocked} from '../../services/settings/lockDate';
+import {getNetAmount} from '../../services/transactions/amounts';
 import type {DayTotals, TransactionListItem} from '../../services/transactions/listTransactions';
 import type {TransactionFilter} from '../../services/transactions/transactionFilter';
 import {sizes} from '../../theme';
@@ -40,11 +41,11 @@ function DayHeader({
 }): ReactNode {
   const {formatDate} = useFormatter();
   const today = useToday();
-  const {date, moneyIn, moneyOut} = totals;
+  const {date} = totals;
   const relativeName = {[today]: 'Today', [addDays(today, -1)]: 'Yesterday'}[date];
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   const netTotal = (
-    <MoneyText amount={moneyIn - moneyOut} isSigned variant="section" color="secondary" />
+    <MoneyText amount={getNetAmount(totals)} isSigned variant="section" color="secondary" />
   );
   return (
     <View style={styles.dayHeader}>

@@ -13,6 +13,7 @@ import {createThemedStyles} from '../../theme';
 import type {Suggestion} from '../../types';
 import {PALETTE} from '../../utils/palette';
 import {getSelectionColor} from './selectionColor';
+import {formatPayee} from './wording';
 
 const SOURCE_CAPTIONS: Partial<Record<Suggestion['source'], string>> = {
   rule: 'by rule',
@@ -99,7 +100,7 @@ export function TransactionRow({item, isSelected, ...handlers}: TransactionRowPr
   return (
     <View style={isSelected ? styles.selectedRow : styles.row}>
       <ListRow
-        title={item.displayPayee || 'No description'}
+        title={formatPayee(item.displayPayee)}
         subtitle={subtitle}
         leading={<RowAvatar item={item} isSelected={isSelected} />}
         trailing={<MoneyText amount={item.signedAmount} isSigned />}

@@ -81,7 +81,7 @@ export function useBulkActions(onSuccess?: () => void): BulkActions {
             change,
             ids,
             'confirmed',
-            'already confirmed, locked or without a category',
+            'already confirmed, locked or in need of a category',
           ),
       },
     ),

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {ReactNode, useState} from 'react';
 import {AppButton} from '../../../components/AppButton';
 import {IconAvatar} from '../../../components/Avatar';
@@ -10,6 +9,7 @@ import {listAccountOptions} from '../../../components/sheets/referenceOptions';
 import {useReferenceData} from '../../../context/BusinessContext';
 import {listAccountLabels} from '../../../services/imports/prepareImport';
 import {PALETTE} from '../../../utils/palette';
+import {useAddAccount} from '../../settings/accounts/useAddAccount';
 import type {ImportDraft} from '../useImportDraft';
 import {RadioRow} from './RadioRow';
 import {StepHeading} from './StepHeading';
@@ -29,12 +29,16 @@ function describeLabel(label: string, index: number): string {
 }
 
 export function AccountsStep({draft, onContinue}: AccountsStepProps): ReactNode {
-  const navigation = useNavigation();
   const reference = useReferenceData();
   const chooseOption = useChoiceSheet();
   const [accountIds, setAccountIds] = useState(draft.accountIds);
   const options = listAccountOptions(reference);
   const labels = listAccountLabels(draft.source).map(describeLabel);
+  const addAccount = useAddAccount(accountId => {
+    if (labels.length === 1) {
+      setAccountIds([accountId]);
+    }
+  });
 
   async function chooseAccount(label: string, index: number): Promise<void> {
     const accountId = await chooseOption<number | null>({
@@ -50,7 +54,7 @@ export function AccountsStep({draft, onContinue}: AccountsStepProps): ReactNode 
       selectedValue: accountIds[index],
     });
     if (accountId !== undefined) {
-      setAccountIds(accountIds.map((id, position) => (position === index ? accountId : id)));
+      setAccountIds(accountIds.map((id, otherIndex) => (otherIndex === index ? accountId : id)));
     }
   }
 
@@ -103,7 +107,7 @@ export function AccountsStep({draft, onContinue}: AccountsStepProps): ReactNode 
           title="Add an account"
           titleColor="accent"
           leading={<IconAvatar icon="plus" color={PALETTE.blue} />}
-          onPress={() => navigation.navigate('AccountEditor', {})}
+          onPress={addAccount}
         />
       </RowCard>
     </ScrollScreen>

@@ -13,6 +13,7 @@ import {Toggle} from '../../../components/Toggle';
 import {useFormatter} from '../../../context/BusinessContext';
 import {resolveSettings} from '../../../services/imports/readStatement';
 import type {DecimalSeparator, FileDateOrder, Statement} from '../../../services/imports/statement';
+import {formatPayee} from '../../transactions/wording';
 import {RejectedListRow} from '../PreviewListRow';
 import {ColumnFields} from './ColumnFields';
 import {DATE_ORDER_LABELS, QuestionProps} from './FormatQuestionStep';
@@ -35,7 +36,7 @@ function SampleCard({sample}: {sample: Statement | null}): ReactNode {
       {rows.map(({payee, date, amount}, index) => (
         <ListRow
           key={index}
-          title={payee || 'No description'}
+          title={formatPayee(payee)}
           subtitle={formatDate(date, 'long')}
           trailing={<MoneyText isSigned amount={amount} />}
         />

@@ -10,7 +10,7 @@ import {FormScreen} from '../../../components/forms/FormScreen';
 import {useFormatter} from '../../../context/BusinessContext';
 import type {OpeningProposal} from '../../../services/imports/previewBalances';
 import type {Account} from '../../../types';
-import {getSignedAmount} from '../../../utils/money';
+import {applyBalanceSign} from '../../settings/accounts/balanceInput';
 import {StepHeading} from './StepHeading';
 
 interface OpeningBalanceStepProps {
@@ -36,9 +36,7 @@ export function OpeningBalanceStep({
       isOwed: proposal.amount < 0,
     },
   });
-  const submit = handleSubmit(({amount, isOwed}) =>
-    onAnswer(getSignedAmount({amount, direction: isOwed ? 'out' : 'in'})),
-  );
+  const submit = handleSubmit(({amount, isOwed}) => onAnswer(applyBalanceSign(amount, isOwed)));
   return (
     <FormScreen title="Earlier balance" footer={<AppButton title="Continue" onPress={submit} />}>
       <StepHeading

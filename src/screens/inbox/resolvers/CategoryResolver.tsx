@@ -22,7 +22,9 @@ import {listCommonCategoryIds} from '../../../services/transactions/suggestForDr
 import {getSignedAmount} from '../../../utils/money';
 import type {Direction} from '../../../types';
 import {ExplanationCard} from '../../transactions/ExplanationCard';
+import {formatPayee} from '../../transactions/wording';
 import {useCategoriseGroup} from '../useInboxActions';
+import {ItemHeading} from './ItemHeading';
 import {ResolverProps, ResolverScreen} from './ResolverScreen';
 
 const MAX_MEMBER_COUNT = 20;
@@ -47,7 +49,7 @@ function GroupMembers({group}: {group: PayeeGroup}): ReactNode {
             {members.map(({id, date, amount, payee, accountId}) => (
               <ListRow
                 key={id}
-                title={payee || 'No description'}
+                title={formatPayee(payee)}
                 subtitle={`${formatDate(date)} · ${accounts.get(accountId)?.name}`}
                 trailing={<MoneyText amount={getSignedAmount({direction, amount})} isSigned />}
                 hasChevron
@@ -125,21 +127,16 @@ export function CategoryResolver({
   return (
     <ResolverScreen title="Check the category" footer={footer} {...props}>
       <RowCard>
-        <View style={styles.payee}>
-          <AppText variant="heading" align="center">
-            {item.displayPayee || 'No description'}
-          </AppText>
-          <MoneyText
-            variant="figure"
-            amount={getSignedAmount({direction, amount: totalAmount})}
-            isSigned
-          />
-          <AppText variant="caption" align="center">
-            {transactionCount === 1
+        <ItemHeading
+          name={formatPayee(item.displayPayee)}
+          amount={getSignedAmount({direction, amount: totalAmount})}
+          isSigned
+          caption={
+            transactionCount === 1
               ? formatDate(item.date, 'full')
-              : `${transactionCount} transactions, the latest on ${formatDate(item.date)}`}
-          </AppText>
-        </View>
+              : `${transactionCount} transactions, the latest on ${formatDate(item.date)}`
+          }
+        />
         {suggestion && (
           <ListRow
             title={reference.categories.get(suggestion.categoryId)?.name ?? ''}
@@ -165,6 +162,5 @@ export function CategoryResolver({
 }
 
 const styles = StyleSheet.create({
-  payee: {alignItems: 'center', gap: 2, paddingHorizontal: 16, paddingVertical: 20},
   commonCategories: {gap: 4, paddingBottom: 10},
 });

@@ -11,6 +11,7 @@ import {FormScreen} from '../../../components/forms/FormScreen';
 import {PillField} from '../../../components/forms/PillField';
 import {useUnsavedChangesGuard} from '../../../components/forms/useUnsavedChangesGuard';
 import {Notice} from '../../../components/Notice';
+import {useProgressDialog} from '../../../components/ProgressDialog';
 import {QueryScreen} from '../../../components/QueryScreen';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {showErrorToast, showToast} from '../../../components/toast';
@@ -50,6 +51,7 @@ function CategoryForm({title, usage, initialType}: CategoryFormProps): ReactNode
   const database = useDatabase();
   const reference = useReferenceData();
   const navigation = useNavigation();
+  const runWithProgress = useProgressDialog();
   const {control, formState, getValues, handleSubmit, setError, setValue} = useForm({
     resolver: zodResolver(categorySchema),
     defaultValues: category ?? {
@@ -68,7 +70,10 @@ function CategoryForm({title, usage, initialType}: CategoryFormProps): ReactNode
   }));
   const leaveScreen = useUnsavedChangesGuard(formState.isDirty);
   const save = useAction(
-    (input: CategoryInput) => saveCategory(database, {...input, id: category?.id}),
+    (input: CategoryInput) =>
+      runWithProgress('Updating transactions', options =>
+        saveCategory(database, {...input, id: category?.id}, options),
+      ),
     {
       onSuccess() {
         showToast('Category saved');

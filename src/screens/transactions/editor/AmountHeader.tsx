@@ -25,6 +25,7 @@ export function AmountHeader({
   const {field, fieldState} = useController({control: form.control, name: 'amount'});
   const [isFocused, setIsFocused] = useState(false);
   const placeholder = formatter.formatAmountInput(0);
+  const isSymbolLast = formatter.formatMoney(0).endsWith(formatter.currencySymbol);
   const amount = readAmount(formatter, field.value);
   // Thousands separators would move under the cursor, so they show only once typing has ended.
   const text =
@@ -53,7 +54,7 @@ export function AmountHeader({
           />
         ))}
       </PillGroup>
-      <View style={styles.amount}>
+      <View style={[styles.amount, isSymbolLast && styles.symbolLast]}>
         <AppText variant="figure" color={field.value === '' ? 'secondary' : 'text'}>
           {formatter.currencySymbol}
         </AppText>
@@ -99,6 +100,7 @@ const styles = StyleSheet.create({
   },
   readOnly: {paddingTop: 16, paddingBottom: 12},
   amount: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%', paddingLeft: 12},
+  symbolLast: {flexDirection: 'row-reverse', paddingLeft: 0},
   inputFrame: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,

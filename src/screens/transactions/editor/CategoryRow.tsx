@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {IconAvatar} from '../../../components/Avatar';
@@ -6,7 +5,9 @@ import {ValueRow} from '../../../components/forms/FieldRow';
 import {ChoiceOption, useChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {listAccountOptions, listCategoryOptions} from '../../../components/sheets/referenceOptions';
 import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
+import {getUnlinkedAmount} from '../../../services/transactions/amounts';
 import {PALETTE} from '../../../utils/palette';
+import {useAddAccount} from '../../settings/accounts/useAddAccount';
 import {EMPTY_LINE, createLine} from './SplitCards';
 import {EditorProps, setField} from './formValues';
 
@@ -30,7 +31,6 @@ export function CategoryRow({
   isLocked,
   categoryId,
 }: EditorProps & {categoryId: number | null}): ReactNode {
-  const navigation = useNavigation();
   const reference = useReferenceData();
   const {formatMoney} = useFormatter();
   const chooseOption = useChoiceSheet();
@@ -38,6 +38,7 @@ export function CategoryRow({
   const allocation = field.value;
   const direction = form.watch('direction');
   const isLinked = stored !== null && stored.linkedAmount > 0;
+  const addAccount = useAddAccount(accountId => field.onChange({kind: 'transfer', accountId}));
 
   async function chooseTransferAccount(): Promise<void> {
     const otherAccounts = listAccountOptions(reference).filter(
@@ -56,7 +57,7 @@ export function CategoryRow({
       selectedValue: allocation.kind === 'transfer' ? allocation.accountId : undefined,
     });
     if (accountId === 'new') {
-      navigation.navigate('AccountEditor', {});
+      addAccount();
     } else if (accountId !== undefined) {
       field.onChange({kind: 'transfer', accountId});
     }
@@ -99,7 +100,7 @@ export function CategoryRow({
       value:
         allocation.kind === 'split' ? 'Split' : reference.categories.get(categoryId ?? 0)?.name,
       hint: isLinked
-        ? `For the ${formatMoney(stored.amount - stored.linkedAmount)} that pays no invoice.`
+        ? `For the ${formatMoney(getUnlinkedAmount(stored.amount, stored))} that pays no invoice.`
         : undefined,
     };
   }

@@ -11,6 +11,7 @@ import {AmountField, SelectField} from '../../../components/forms/fields';
 import {listCategoryOptions} from '../../../components/sheets/referenceOptions';
 import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
 import type {ReferenceData} from '../../../services/settings/referenceData';
+import {getUnlinkedAmount} from '../../../services/transactions/amounts';
 import {completeSplitAmounts} from '../../../services/transactions/transactionDraft';
 import {DIRECTIONS} from './AmountHeader';
 import {listTaxOptions} from './TaxRows';
@@ -105,7 +106,7 @@ export function SplitCards(props: EditorProps): ReactNode {
   const formatter = useFormatter();
   const {fields, append, remove} = useFieldArray({control: form.control, name: 'lines'});
   const [amountText, lines] = useWatch({control: form.control, name: ['amount', 'lines']});
-  const grossAmount = readAmount(formatter, amountText) - (stored?.linkedAmount ?? 0);
+  const grossAmount = getUnlinkedAmount(readAmount(formatter, amountText), stored);
   const {amounts, remainder} = completeSplitAmounts(grossAmount, readLineAmounts(formatter, lines));
   const isRemovable = fields.length > MIN_LINE_COUNT && !isLocked;
   return (

@@ -2,8 +2,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
-import {AppButton} from '../../../components/AppButton';
+import {StyleSheet} from 'react-native';
+import type {AppButtonProps} from '../../../components/AppButton';
 import {RowCard} from '../../../components/Card';
 import type {BarAction} from '../../../components/Screen';
 import {ValueRow} from '../../../components/forms/FieldRow';
@@ -17,6 +17,7 @@ import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
 import {useAction} from '../../../context/useAction';
 import {isDateLocked} from '../../../services/settings/lockDate';
 import type {ReferenceData} from '../../../services/settings/referenceData';
+import {isLikelySuggestion} from '../../../services/transactions/likelySuggestion';
 import type {EditorData} from '../../../services/transactions/loadEditorData';
 import {saveTransaction} from '../../../services/transactions/saveTransaction';
 import {getRuleText} from '../../../services/transactions/suggestForDraft';
@@ -28,6 +29,7 @@ import {ExplanationCard} from '../ExplanationCard';
 import {useBulkActions} from '../useBulkActions';
 import {AmountHeader} from './AmountHeader';
 import {CategoryRow} from './CategoryRow';
+import {EditorFooter} from './EditorFooter';
 import {PayeeField} from './PayeeField';
 import {RestrictionNotice} from './RestrictionNotice';
 import {SplitCards} from './SplitCards';
@@ -39,8 +41,8 @@ import {useLiveSuggestion} from './useLiveSuggestion';
 const SHORT_NOTE = /^.{0,22}$/;
 
 /**
- * Returns the category that saving would give. A stored transaction shows even an uncertain
- * suggestion, because its button confirms it; a new one shows only what would be applied unasked.
+ * Returns the category that saving would give. A stored transaction shows a likely suggestion,
+ * because its button confirms it; a new one shows only what would be applied unasked.
  */
 function getShownCategoryId(
   reference: ReferenceData,
@@ -54,7 +56,10 @@ function getShownCategoryId(
   if (!suggestion || reference.categories.get(suggestion.categoryId)?.archived) {
     return stored?.categoryId ?? null;
   }
-  return stored || isAutoApplied(reference, suggestion, direction) ? suggestion.categoryId : null;
+  const isShown = stored
+    ? isLikelySuggestion(suggestion)
+    : isAutoApplied(reference, suggestion, direction);
+  return isShown ? suggestion.categoryId : null;
 }
 
 export function TransactionForm({
@@ -77,7 +82,8 @@ export function TransactionForm({
   });
   const {control} = form;
   const values = form.watch();
-  const leave = useUnsavedChangesGuard(Object.keys(form.formState.dirtyFields).length > 0);
+  const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
+  const leave = useUnsavedChangesGuard(isEdited);
 
   const isLocked = stored !== null && isDateLocked(reference.business, stored.date);
   const isMovementFixed = isLocked || (stored !== null && stored.linkedAmount > 0);
@@ -93,19 +99,18 @@ export function TransactionForm({
 
   const {remove} = useBulkActions(leave);
   const save = useAction(
-    (output: FormOutput) =>
-      saveTransaction(database, {
-        ...output,
-        id: stored?.id,
-        suggestion,
-        allocation: isConfirming ? {kind: 'category', categoryId} : output.allocation,
-      }),
+    (output: FormOutput) => saveTransaction(database, {...output, id: stored?.id, suggestion}),
     {
-      onSuccess() {
-        showToast(isConfirming ? 'Transaction confirmed' : 'Transaction saved');
+      onSuccess({status}) {
+        const isConfirmed = isConfirming && status === 'confirmed';
+        showToast(isConfirmed ? 'Transaction confirmed' : 'Transaction saved');
         leave();
       },
     },
+  );
+  const submit = form.handleSubmit(save.run);
+  const confirm = form.handleSubmit(output =>
+    save.run({...output, allocation: {kind: 'category', categoryId}}),
   );
 
   function makeRule(): void {
@@ -119,22 +124,27 @@ export function TransactionForm({
     });
   }
 
+  function getSecondaryButton(): AppButtonProps | null {
+    // An edit of another field, such as the note, is no decision about the suggested category.
+    if (isConfirming && isEdited && values.allocation.kind === 'automatic') {
+      return {title: 'Save only', onPress: submit};
+    }
+    const canMakeRule = hasOneCategory && values.displayPayee.trim() !== '';
+    return canMakeRule ? {title: 'Make rule', onPress: makeRule} : null;
+  }
+
   const deleteActions: BarAction[] =
     stored && !isMovementFixed
       ? [{icon: 'trash-can-outline', label: 'Delete', onPress: () => remove.run([stored.id])}]
       : [];
   const footer = !isLocked && (
-    <View style={styles.buttons}>
-      {hasOneCategory && values.displayPayee.trim() !== '' && (
-        <AppButton kind="secondary" title="Make rule" onPress={makeRule} />
-      )}
-      <AppButton
-        title={isConfirming ? 'Confirm' : 'Save'}
-        isBusy={save.isPending}
-        onPress={form.handleSubmit(save.run)}
-        style={styles.primaryButton}
-      />
-    </View>
+    <EditorFooter
+      secondary={getSecondaryButton()}
+      primary={{
+        ...(isConfirming ? {title: 'Confirm', onPress: confirm} : {title: 'Save', onPress: submit}),
+        isBusy: save.isPending,
+      }}
+    />
   );
   return (
     <FormScreen
@@ -200,7 +210,5 @@ export function TransactionForm({
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: 10},
-  primaryButton: {flexGrow: 1},
   note: {minHeight: 52, paddingVertical: 16, textAlignVertical: 'top'},
 });

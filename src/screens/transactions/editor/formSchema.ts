@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {createAmountSchema} from '../../../components/forms/amountSchema';
 import {isDateLocked} from '../../../services/settings/lockDate';
+import {getUnlinkedAmount} from '../../../services/transactions/amounts';
 import {
   Allocation,
   SplitLineInput,
@@ -60,7 +61,7 @@ export function createFormSchema(
 
     const {direction, displayPayee, date, accountId, receiptId, note} = values;
     const amount = parseAmount('amount', 'positive');
-    const grossAmount = amount - (stored?.linkedAmount ?? 0);
+    const grossAmount = getUnlinkedAmount(amount, stored);
     const allocation: Allocation =
       values.allocation.kind === 'split'
         ? {kind: 'split', lines: readSplitLines(formatter, values, grossAmount, reportIssue)}
