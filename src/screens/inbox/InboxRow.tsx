@@ -8,6 +8,7 @@ import {MoneyText} from '../../components/MoneyText';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter, useReferenceData} from '../../context/BusinessContext';
 import type {InboxItem, InboxItemOf} from '../../services/inbox/loadInbox';
+import {isLikelySuggestion} from '../../services/transactions/likelySuggestion';
 import {getSignedAmount} from '../../utils/money';
 import {createThemedStyles, sizes} from '../../theme';
 import {PALETTE} from '../../utils/palette';
@@ -20,12 +21,19 @@ interface RowProps<Item> {
   onPress: () => void;
 }
 
-function AcceptButton({label, onPress}: {label: string; onPress: () => void}): ReactNode {
+interface AcceptButtonProps {
+  label: string;
+  /** Greys the button, for a suggestion that "Accept all" leaves. */
+  isGuess?: boolean;
+  onPress: () => void;
+}
+
+function AcceptButton({label, isGuess, onPress}: AcceptButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.acceptTarget}>
-      <View style={styles.acceptCircle}>
-        <Icon name="check" size={22} color="success" />
+      <View style={[styles.acceptCircle, isGuess && styles.guessCircle]}>
+        <Icon name="check" size={22} color={isGuess ? 'secondary' : 'success'} />
       </View>
     </Touchable>
   );
@@ -52,6 +60,7 @@ function CategoryRow({item, onPress}: RowProps<InboxItemOf<'category'>>): ReactN
         suggestion && (
           <AcceptButton
             label={`Accept ${categoryName} for ${displayPayee}`}
+            isGuess={!isLikelySuggestion(suggestion)}
             onPress={() => categorise.run(suggestion.categoryId)}
           />
         )
@@ -154,4 +163,5 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.successTint,
   },
+  guessCircle: {backgroundColor: colors.input},
 }));

@@ -100,16 +100,18 @@ export function ReviewStep({
       {isAlreadyImported && (
         <Notice tone="success" text="Everything in this file is already in your books." />
       )}
-      <PillScroller>
-        {filters.map((filter, index) => (
-          <Pill
-            key={filter.label}
-            label={`${filter.label} ${filter.items.length.toLocaleString('en')}`}
-            isSelected={index === filterIndex}
-            onPress={() => setFilterIndex(index)}
-          />
-        ))}
-      </PillScroller>
+      {filters.length > 1 && (
+        <PillScroller>
+          {filters.map((filter, index) => (
+            <Pill
+              key={filter.label}
+              label={`${filter.label} ${filter.items.length.toLocaleString('en')}`}
+              isSelected={index === filterIndex}
+              onPress={() => setFilterIndex(index)}
+            />
+          ))}
+        </PillScroller>
+      )}
     </View>
   );
 

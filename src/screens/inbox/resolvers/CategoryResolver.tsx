@@ -103,6 +103,8 @@ export function CategoryResolver({
   const chooseOption = useChoiceSheet();
   const categorise = useCategoriseGroup(item);
   const {suggestion, direction, totalAmount, transactionCount} = item;
+  const category = reference.categories.get(suggestion?.categoryId ?? 0);
+  const taxCode = reference.taxCodes.get(category?.defaultTaxCodeId ?? 0);
 
   async function chooseCategory(): Promise<void> {
     const options = listCategoryOptions(reference, direction);
@@ -137,11 +139,11 @@ export function CategoryResolver({
               : `${transactionCount} transactions, the latest on ${formatDate(item.date)}`
           }
         />
-        {suggestion && (
+        {category && (
           <ListRow
-            title={reference.categories.get(suggestion.categoryId)?.name ?? ''}
-            subtitle="Suggested category"
-            leading={<CategoryAvatar categoryId={suggestion.categoryId} />}
+            title={category.name}
+            subtitle={taxCode ? `Suggested, usually with ${taxCode.code}` : 'Suggested category'}
+            leading={<CategoryAvatar categoryId={category.id} />}
             hasChevron
             onPress={chooseCategory}
           />

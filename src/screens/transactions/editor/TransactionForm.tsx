@@ -109,9 +109,14 @@ export function TransactionForm({
     },
   );
   const submit = form.handleSubmit(save.run);
-  const confirm = form.handleSubmit(output =>
-    save.run({...output, allocation: {kind: 'category', categoryId}}),
-  );
+  const primaryButton = isConfirming
+    ? {
+        title: 'Confirm',
+        onPress: form.handleSubmit(output =>
+          save.run({...output, allocation: {kind: 'category', categoryId}}),
+        ),
+      }
+    : {title: 'Save', onPress: submit};
 
   function makeRule(): void {
     const {displayPayee} = values;
@@ -140,10 +145,7 @@ export function TransactionForm({
   const footer = !isLocked && (
     <EditorFooter
       secondary={getSecondaryButton()}
-      primary={{
-        ...(isConfirming ? {title: 'Confirm', onPress: confirm} : {title: 'Save', onPress: submit}),
-        isBusy: save.isPending,
-      }}
+      primary={{...primaryButton, isBusy: save.isPending}}
     />
   );
   return (
