@@ -183,3 +183,13 @@ test('undo lists a blocking payment, and proceeds once it is removed', async () 
 
   expect(await screen.findByText('Removed 2 transactions')).toBeOnTheScreen();
 });
+
+test('selects an account that is added during the import', async () => {
+  await chooseFile(writeCsv([PURCHASE]));
+  await pressButton('Add an account');
+  await enterText('Name', 'Savings');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('radio', {name: 'Savings', checked: true})).toBeOnTheScreen();
+});

@@ -6,6 +6,7 @@ import {Icon} from '../../components/Icon';
 import {MoneyText} from '../../components/MoneyText';
 import {Toggle} from '../../components/Toggle';
 import {Touchable} from '../../components/Touchable';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {useFormatter, useReferenceData} from '../../context/BusinessContext';
 import {useToday} from '../../context/PlatformContext';
 import {describeRejection} from '../../services/imports/describeRejection';
@@ -41,6 +42,7 @@ export function PreviewListRow({
 }: PreviewListRowProps): ReactNode {
   const formatter = useFormatter();
   const reference = useReferenceData();
+  const isLargeText = useIsLargeText();
   const {date, amount} = row.source;
   const displayPayee = formatPayee(row.names.displayPayee);
   const dateText = formatter.formatDate(
@@ -60,8 +62,8 @@ export function PreviewListRow({
         onChange={onToggle}
       />
       <Touchable onPress={() => onPress()} style={styles.content}>
-        <View style={styles.line}>
-          <View style={styles.text}>
+        <View style={isLargeText ? styles.stack : styles.line}>
+          <View style={!isLargeText && styles.text}>
             <AppText variant="label" color={isIncluded ? 'text' : 'secondary'} numberOfLines={2}>
               {displayPayee}
             </AppText>
@@ -109,5 +111,6 @@ const styles = StyleSheet.create({
     paddingRight: sizes.cardPadding,
   },
   line: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  stack: {alignItems: 'flex-start'},
   text: {flex: 1, gap: 1},
 });

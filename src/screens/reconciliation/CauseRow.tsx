@@ -53,8 +53,9 @@ export function CauseRow({cause, statement, difference, onSwitchSign}: CauseRowP
         };
       case 'openingBalance': {
         const {openingBalance, openingDate} = cause;
+        const verb = openingBalance < 0 ? 'owed' : 'had';
         return {
-          text: `It would agree if the account had ${formatMoney(openingBalance)} at the start of ${formatDate(openingDate)}. Check that on a statement.`,
+          text: `It would agree if the account ${verb} ${formatMoney(Math.abs(openingBalance))} at the start of ${formatDate(openingDate)}. Check that on a statement.`,
           onPress: () =>
             navigate('AccountEditor', {accountId, opening: {openingBalance, openingDate}}),
         };

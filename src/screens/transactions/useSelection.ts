@@ -1,6 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
-import {BackHandler} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {useBackButton} from '../../context/useBackButton';
 
 export interface Selection {
   /** Null while the list is not selecting. */
@@ -18,19 +18,8 @@ export function useSelection(scope: string): Selection {
     setCurrentScope(scope);
     setIds(null);
   }
-  const isSelecting = ids !== null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isSelecting) {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-          setIds(null);
-          return true;
-        });
-        return () => subscription.remove();
-      }
-    }, [isSelecting]),
-  );
+  const stop = (): void => setIds(null);
+  useBackButton(stop, useIsFocused() && ids !== null);
 
   function toggle(id: number): void {
     setIds(current => {
@@ -39,5 +28,5 @@ export function useSelection(scope: string): Selection {
     });
   }
 
-  return {ids, toggle, select: nextIds => setIds(new Set(nextIds)), stop: () => setIds(null)};
+  return {ids, toggle, select: nextIds => setIds(new Set(nextIds)), stop};
 }

@@ -17,6 +17,14 @@ import {AccountSummary, listAccountSummaries} from '../../../services/settings/s
 import {ReconciliationCaption} from '../../reconciliation/ReconciliationCaption';
 import {ReconciliationHistory} from '../../reconciliation/ReconciliationHistory';
 
+/** A card statement prints a debt as a positive number, so a card's balance names its side. */
+function describeBalance({type, balance}: AccountSummary): string {
+  const caption = `${ACCOUNT_TYPES[type].label} balance today`;
+  return type === 'card' && balance !== 0
+    ? `${caption}, ${balance < 0 ? 'owed' : 'in credit'}`
+    : caption;
+}
+
 export function AccountDetailScreen({navigation, route}: ScreenProps<'AccountDetail'>): ReactNode {
   const {accountId} = route.params;
   const {formatDate} = useFormatter();
@@ -43,7 +51,7 @@ export function AccountDetailScreen({navigation, route}: ScreenProps<'AccountDet
           <Notice tone="neutral" icon="archive-outline" text="This account is archived." />
         )}
         <Card>
-          <AppText variant="caption">{ACCOUNT_TYPES[account.type].label} balance today</AppText>
+          <AppText variant="caption">{describeBalance(account)}</AppText>
           <MoneyText variant="figure" amount={account.balance} />
           <ReconciliationCaption latest={reconciliations[0]} />
         </Card>

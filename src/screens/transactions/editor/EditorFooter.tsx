@@ -18,6 +18,6 @@ export function EditorFooter({primary, secondary}: EditorFooterProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: 10},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   primaryButton: {flexGrow: 1},
 });
