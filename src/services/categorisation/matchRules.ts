@@ -1,4 +1,3 @@
-import {RE2JS} from 're2js';
 import type {Rule, Suggestion, Transaction} from '../../types';
 import {formatDecimal} from '../../utils/money';
 
@@ -34,6 +33,8 @@ export function compileCondition({
   const text = value.toLowerCase();
   switch (op) {
     case 'regex': {
+      // Required here, because most books have no pattern and this module loads at start-up.
+      const {RE2JS}: typeof import('re2js') = require('re2js');
       const pattern = RE2JS.compile(value, RE2JS.CASE_INSENSITIVE);
       return subject => pattern.test(subject[field]);
     }

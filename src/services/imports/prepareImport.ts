@@ -31,9 +31,11 @@ export interface PreparedImport extends ResolvedSettings {
   preview: ImportPreview;
 }
 
-/** Returns the name or number of each account in the file; one empty label for a CSV file. */
+/** Returns the name or number of each account in the file. */
 export function listAccountLabels(source: StatementSource): string[] {
-  return source.format === 'csv' ? [''] : source.accounts.map(account => account.label);
+  return source.format === 'csv'
+    ? source.accountLabels
+    : source.accounts.map(account => account.label);
 }
 
 /** Returns the preview of a tokenised file, with the questions that remain. Writes nothing. */

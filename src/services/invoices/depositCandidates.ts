@@ -4,7 +4,7 @@ import type {Session} from '../../database/database';
 import {categories, transactions} from '../../database/schema';
 import type {Transaction} from '../../types';
 import type {SalesDocument} from '../../types/invoices';
-import {addDays} from '../../utils/dates';
+import {addDays, countDaysBetween} from '../../utils/dates';
 import {loadBusiness} from '../settings/referenceData';
 import {
   ADVANCE_DAY_COUNT,
@@ -80,6 +80,6 @@ export async function listDepositCandidates(
       isSameAmount: row.unlinkedAmount === Math.abs(outstanding),
       isBeforeInvoice: row.date < invoice.issueDate,
     }))
-    .sort((left, right) => getFit(right) - getFit(left) || right.date.localeCompare(left.date))
+    .sort((left, right) => getFit(right) - getFit(left) || countDaysBetween(left.date, right.date))
     .slice(0, MAX_CANDIDATE_COUNT);
 }
