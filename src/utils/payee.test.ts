@@ -46,6 +46,7 @@ test.each([
 test.each([
   ['R HOLT AND SONS', 'R Holt and Sons'],
   ["O'NEILL MCKAY-SMITH", "O'Neill McKay-Smith"],
+  ['BAUHOF SAGT DANKE//Berlin/DE', 'Bauhof'],
   ['EE LIMITED', 'EE Limited'],
   ['AT&T', 'AT&T'],
   ['MR A FINCH', 'Mr A Finch'],

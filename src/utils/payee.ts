@@ -25,9 +25,10 @@ export interface PayeeNames {
   displayPayee: string;
 }
 
-const TOKEN_SEPARATOR = /[\s*]+/;
+const TOKEN = /[^\s*]+/g;
 const PUNCTUATION = /[!-/:-@[-`{-~’]+/g;
 const DIGIT = /\d/;
+const NUMBER = /^\d+$/;
 const SHORT_NUMBER = /^\d\d?$/;
 /** A name that contains a digit, as opposed to a reference: "o2", "3m", "7eleven", "formula1". */
 const NAME_WITH_DIGIT = /^([a-z]\d|\d[a-z]|\d{1,3}[a-z]{4,}|[a-z]{5,}\d{1,3})$/;
@@ -72,6 +73,9 @@ function parseWord(text: string): Word {
 
 /** Returns the words of the text between two spaces: one, unless a reference adjoins a word. */
 function parseToken(token: string): Word[] {
+  if (NUMBER.test(token)) {
+    return [{text: token, key: token, titleText: token, hasDigit: true, isReference: true}];
+  }
   const word = parseWord(token);
   if (!word.isReference || !THREE_LETTERS.test(token)) {
     return [word];
@@ -88,7 +92,7 @@ function splitWords(payee: string, getWords: (token: string) => Word[]): Word[] 
   if (text.includes(':')) {
     text = text.replace(ACH_FIELDS, ' ');
   }
-  return text.split(TOKEN_SEPARATOR).filter(Boolean).flatMap(getWords);
+  return ([] as Word[]).concat(...(text.match(TOKEN) ?? []).map(getWords));
 }
 
 /** Returns whether the word at `index` completes one of TWO_WORD_PHRASES. */
@@ -170,17 +174,37 @@ function formatName(words: Word[]): string {
   return name.replaceAll(' ,', ',').replace(/[\s,;:-]+$/, '');
 }
 
-function deriveNames(payee: string, getWords: (token: string) => Word[]): PayeeNames {
-  const allWords = splitWords(payee, getWords);
-  const nameWords = selectNameWords(allWords);
-  const keys = nameWords
-    .filter(({key, isReference}) => key !== '' && !isReference && !OPTIONAL_WORDS.has(key))
-    .map(word => word.key);
-  if (keys.length === 0) {
-    // Nothing names a payee, so only identical text counts as the same one.
-    return {normPayee: allWords.map(word => word.key).join(' '), displayPayee: payee.trim()};
-  }
-  return {normPayee: keys.join(' '), displayPayee: formatName(nameWords)};
+/** Returns a function from a name's words to its two forms, which derives each distinct name once. */
+function createNameBuilder(): (words: Word[]) => PayeeNames {
+  const namesByText = new Map<string, PayeeNames>();
+  return words => {
+    const text = words.map(word => word.text).join(' ');
+    let names = namesByText.get(text);
+    if (!names) {
+      const keyWords = words.filter(
+        ({key, isReference}) => key !== '' && !isReference && !OPTIONAL_WORDS.has(key),
+      );
+      names = {
+        normPayee: keyWords.map(word => word.key).join(' '),
+        displayPayee: formatName(words),
+      };
+      namesByText.set(text, names);
+    }
+    return names;
+  };
+}
+
+function deriveNames(
+  payee: string,
+  getWords: (token: string) => Word[],
+  buildNames: (words: Word[]) => PayeeNames,
+): PayeeNames {
+  const words = splitWords(payee, getWords);
+  const names = buildNames(selectNameWords(words));
+  // When nothing names a payee, only identical text counts as the same one.
+  return names.normPayee === ''
+    ? {normPayee: words.map(word => word.key).join(' '), displayPayee: payee.trim()}
+    : names;
 }
 
 /** Returns whether `text` says only how a payment was made, as "POS PURCHASE" does. */
@@ -191,13 +215,14 @@ export function isBoilerplateOnly(text: string): boolean {
 
 /** Derives the comparison key and the readable name from the text of a bank line. */
 export function parsePayee(payee: string): PayeeNames {
-  return deriveNames(payee, parseToken);
+  return deriveNames(payee, parseToken, createNameBuilder());
 }
 
 /** Returns `parsePayee` for a whole statement: it reads each distinct payee and word once. */
 export function createPayeeParser(): (payee: string) => PayeeNames {
   const getWords = memoise(parseToken);
-  return memoise((payee: string) => deriveNames(payee, getWords));
+  const buildNames = createNameBuilder();
+  return memoise((payee: string) => deriveNames(payee, getWords, buildNames));
 }
 
 export function getPayeeTokens(normPayee: string): Set<string> {

@@ -34,8 +34,10 @@ export const NUMBER_LABELS = createWordSet(
   'account acct card cd check cheque chk chq id inv invoice mandate n no nr on rate sav transaction',
   'carta carte del du el kdnr ore rg tarjeta',
 );
-/** Everything from one of these to the end is the payer's own text. */
-export const REFERENCE_WORDS = createWordSet('ref reference referenz conf ech eref motif mref');
+/** Everything from one of these to the end is a reference or a greeting. */
+export const REFERENCE_WORDS = createWordSet(
+  'ref reference referenz conf ech ending eref motif mref sagt',
+);
 /** Payment types and currencies that follow the name. */
 export const TRAILING_CODES = createWordSet(
   'bcc bgc cb clp cpm dd ddr fp recurring sto aud cad eur gbp usd',

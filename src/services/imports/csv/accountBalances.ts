@@ -9,10 +9,10 @@ export interface RowEntry extends BalanceEntry {
 export type StatedBalances = Partial<Record<'opening' | 'closing' | 'other', number>>;
 
 /**
- * Returns the entries that leave the running balance unchanged, as card authorisations do, provided
- * that the balance follows every other entry exactly.
+ * Returns the rows that leave the running balance unchanged, as card authorisations do, provided
+ * that the balance follows every other row exactly.
  */
-export function findUnbookedEntries(entries: RowEntry[]): Set<RowEntry> {
+export function findUnbookedRows(entries: RowEntry[]): Set<StatementRow> {
   const hasRepeatedBalance = entries.some(
     ({balance}, index) => balance !== null && balance === entries[index - 1]?.balance,
   );
@@ -30,7 +30,7 @@ export function findUnbookedEntries(entries: RowEntry[]): Set<RowEntry> {
     ),
   );
   const {agreement} = fitRunningBalance(entries.filter(entry => !unbooked.has(entry)));
-  return agreement === 1 ? unbooked : new Set();
+  return new Set(agreement === 1 ? [...unbooked].map(({row}) => row) : []);
 }
 
 /** Derives the balances before and after the rows from a running balance or from balance lines. */

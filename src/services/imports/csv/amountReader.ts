@@ -6,7 +6,7 @@ import {rejectAmount} from '../parsing/rejections';
 import type {ColumnMapping, DecimalSeparator, Rejection} from '../statement';
 import {CsvTable, getCell} from './readCsvTable';
 import type {CsvRecord} from './tokeniseCsv';
-import {findDirection} from './vocabulary';
+import {findDirection} from '../parsing/vocabulary';
 
 export type AmountColumns = Pick<
   ColumnMapping,

@@ -13,13 +13,13 @@ import type {
   Statement,
   StatementRow,
 } from '../statement';
-import {RowEntry, StatedBalances, findUnbookedEntries, summariseBalances} from './accountBalances';
+import {RowEntry, StatedBalances, findUnbookedRows, summariseBalances} from './accountBalances';
 import {createAmountReader, parseAmountCell} from './amountReader';
 import {sampleRecords} from './profileColumns';
 import {CsvTable, getCell} from './readCsvTable';
 import {createCurrencyReader, createTextReader, mergeSurplusCells} from './rowReaders';
 import type {CsvRecord} from './tokeniseCsv';
-import {findBalanceLabel, findUnbookedStatus} from './vocabulary';
+import {findBalanceLabel, findUnbookedStatus} from '../parsing/vocabulary';
 
 function describeRecord(cells: string[]): string {
   return cells.filter(Boolean).join(' ');
@@ -55,6 +55,7 @@ export async function convertCsvTable(
   );
   const balanceFormat = {...detectDecimalSeparator(balanceTokens, minorDigits), minorDigits};
 
+  const rows: StatementRow[] = [];
   const rejectedRows: RejectedRow[] = [];
   const entries: RowEntry[] = [];
   const statedBalances = table.accountLabels.map((): StatedBalances => ({}));
@@ -127,7 +128,10 @@ export async function convertCsvTable(
     }
     const amount = isSignInverted ? -writtenAmount : writtenAmount;
     const row: StatementRow = {lineNumber, accountIndex, date, amount, payee, note, fitid: null};
-    entries.push({row, amount, balance: readBalance(cells)});
+    rows.push(row);
+    if (columns.balance !== null) {
+      entries.push({row, amount, balance: readBalance(cells)});
+    }
     return null;
   }
 
@@ -144,23 +148,25 @@ export async function convertCsvTable(
     }
   });
 
-  const unbookedEntries = findUnbookedEntries(columns.balance === null ? [] : entries);
-  for (const {row} of unbookedEntries) {
-    rejectedRows.push({lineNumber: row.lineNumber, reason: 'pending', value: row.payee});
+  const unbookedRows = findUnbookedRows(entries);
+  for (const {lineNumber, payee} of unbookedRows) {
+    rejectedRows.push({lineNumber, reason: 'pending', value: payee});
   }
-  const bookedEntries = entries.filter(entry => !unbookedEntries.has(entry));
-  const accounts = table.accountLabels.map((label, index) => {
-    const stated = statedBalances[index] ?? {};
-    const hasBalances = columns.balance !== null || Object.keys(stated).length > 0;
-    const accountEntries = hasBalances
-      ? bookedEntries.filter(({row}) => row.accountIndex === index)
-      : [];
-    return {label, ...summariseBalances(accountEntries, stated)};
-  });
+  const hasOnlyStatedBalances =
+    columns.balance === null && statedBalances.some(stated => Object.keys(stated).length > 0);
+  const balanceEntries = hasOnlyStatedBalances
+    ? rows.map(row => ({row, amount: row.amount, balance: null}))
+    : entries.filter(({row}) => !unbookedRows.has(row));
   return {
     format: 'csv',
-    accounts,
-    rows: bookedEntries.map(({row}) => row),
+    accounts: table.accountLabels.map((label, index) => ({
+      label,
+      ...summariseBalances(
+        balanceEntries.filter(({row}) => row.accountIndex === index),
+        statedBalances[index] ?? {},
+      ),
+    })),
+    rows: unbookedRows.size === 0 ? rows : rows.filter(row => !unbookedRows.has(row)),
     rejectedRows: rejectedRows.sort((left, right) => left.lineNumber - right.lineNumber),
   };
 }

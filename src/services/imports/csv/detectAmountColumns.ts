@@ -7,7 +7,7 @@ import {AmountColumns, createAmountReader} from './amountReader';
 import type {ColumnProfile, TableProfile} from './profileColumns';
 import type {CsvTable} from './readCsvTable';
 import {BalanceFit, MIN_AGREEMENT, fitRunningBalance} from './runningBalance';
-import {findDirection, isSettledAmountHeading} from './vocabulary';
+import {findDirection, isSettledAmountHeading} from '../parsing/vocabulary';
 
 const SCORES = {
   namedPair: 80,

@@ -3,7 +3,7 @@ import {countWhere, findBest} from '../iteration';
 import {isCurrencyCode} from '../parsing/currencies';
 import type {ColumnMapping} from '../statement';
 import type {ColumnProfile, TableProfile} from './profileColumns';
-import {ColumnRole, findDirection} from './vocabulary';
+import {ColumnRole, findDirection} from '../parsing/vocabulary';
 
 export type TextColumns = Pick<ColumnMapping, 'counterparties' | 'descriptions' | 'notes'>;
 

@@ -91,6 +91,8 @@ const LAYOUTS = {
     'Date,Details,Direction,Amount (after fees),Rate|13/03/2027,Paper Co,OUT,42.50,1.0|14/03/2027,Alder Lettings,IN,1140,1.0|15/03/2027,Fuel Stop,OUT,64.10,1.0',
   'a description that continues in a column without a heading':
     'Date,Amount,Details,|13/03/2027,-42.50,Paper,Co|14/03/2027,1140,Alder,Lettings|15/03/2027,-64.10,Fuel,Stop',
+  'a sort code that looks like a date':
+    '30-11-22,13/03/2027,Paper Co,-42.50|30-11-22,14/03/2027,Alder Lettings,1140.00|30-11-22,15/03/2027,Fuel Stop,-64.10',
   'Spanish headings':
     'F. Operación;F. Valor;Concepto;Importe;Saldo|13/03/2027;13/03/2027;Paper Co;-42,50;57,50|14/03/2027;14/03/2027;Alder Lettings;1.140,00;1.197,50|15/03/2027;15/03/2027;Fuel Stop;-64,10;1.133,40',
   'Italian headings':

@@ -1,9 +1,7 @@
 // A file can hold several tables, such as a current account's and a card's, each with its own
 // heading. They are rearranged into the columns of one table, and each becomes an account.
 import type {CsvRecord} from './tokeniseCsv';
-import {ColumnRole, findColumnRole, findUnbookedStatus, isMoneyRole} from './vocabulary';
-
-const DIGIT = /\d/;
+import {ColumnRole, findColumnRole, findUnbookedStatus, isMoneyRole} from '../parsing/vocabulary';
 
 interface Section {
   /** The first cell of the line above the heading. */
@@ -12,9 +10,13 @@ interface Section {
   records: CsvRecord[];
 }
 
+function hasDigit(cell: string): boolean {
+  return /\d/.test(cell);
+}
+
 /** Returns whether `cells` are the heading of a table of transactions. */
 export function isTableHeading(cells: string[]): boolean {
-  if (cells.some(cell => DIGIT.test(cell))) {
+  if (cells.some(hasDigit)) {
     return false;
   }
   const roles = cells.map(findColumnRole);
@@ -95,6 +97,6 @@ export function mergeTables(
     });
   }
 
-  const records = splitSections(allRecords, startIndex, mainHeadings).flatMap(convertSection);
+  const records = splitSections(allRecords, startIndex, mainHeadings).map(convertSection).flat();
   return {records, accountLabels: accountLabels.length > 1 ? accountLabels : ['']};
 }

@@ -5,7 +5,7 @@ import {isValidDate} from '../parsing/parseDates';
 import {NumberFormat, isBlankCell, parseAmountCell} from './amountReader';
 import {CsvTable, getCell} from './readCsvTable';
 import type {CsvRecord} from './tokeniseCsv';
-import {ColumnRole, isMoneyRole, isValueDateHeading} from './vocabulary';
+import {ColumnRole, isMoneyRole, isValueDateHeading} from '../parsing/vocabulary';
 
 /** A sample is this many runs of consecutive records, so that running balances can be checked. */
 const SAMPLE_RUN_COUNT = 4;
@@ -48,18 +48,31 @@ function isDateCell(table: CsvTable, text: string, column: number): boolean {
     : table.isDateText(text);
 }
 
-/** Returns the leftmost column that has a date in most rows, preferring booking to value dates. */
+/** Returns how far a column that holds `dates` is preferred as the booking date, 0 to 1. */
+function getDateWeight(
+  heading: string,
+  role: ColumnRole | null | undefined,
+  dates: string[],
+): number {
+  // Serial numbers and sort codes can look like dates: 20270312, 30-11-22.
+  if (role === 'ignored') {
+    return 0.1;
+  }
+  const isConstant = new Set(dates).size < 2;
+  const isStatementDate = isConstant && /statement|export|period|auszug/i.test(heading);
+  if (isStatementDate || (isConstant && dates.length > 2 && role !== 'date')) {
+    return 0.1;
+  }
+  return isValueDateHeading(heading) ? 0.4 : 1;
+}
+
+/** Returns the leftmost of the preferred columns that have a date in most rows. */
 function findDateColumn(table: CsvTable, records: CsvRecord[]): number | null {
   const columns = table.headings.map((heading, index) => {
     const dates = records
       .map(({cells}) => getCell(cells, index))
       .filter(text => isDateCell(table, text, index));
-    // A serial number can look like 20270312; a statement's own date is the same in every row.
-    const isDoubtful = table.roles[index] === 'ignored' && !/\D/.test(dates.join(''));
-    const isStatementDate =
-      /statement|export|period|auszug/i.test(heading) && new Set(dates).size < 2;
-    const weight = isValueDateHeading(heading) ? 0.4 : 1;
-    return {index, dateCount: dates.length * (isDoubtful || isStatementDate ? 0.1 : weight)};
+    return {index, dateCount: dates.length * getDateWeight(heading, table.roles[index], dates)};
   });
   const maxCount = Math.max(...columns.map(({dateCount}) => dateCount));
   return columns.find(({dateCount}) => dateCount > maxCount / 2)?.index ?? null;

@@ -10,7 +10,7 @@ import {detectTextColumns} from './detectTextColumns';
 import {TableProfile, profileTable} from './profileColumns';
 import {CsvTable, getCell} from './readCsvTable';
 import {MIN_AGREEMENT} from './runningBalance';
-import {findDirection} from './vocabulary';
+import {findDirection} from '../parsing/vocabulary';
 
 const AS_WRITTEN: SignProposal = {isSignInverted: false, isAmbiguous: false};
 const CARD_HEADING = /card ?(member|holder)/i;

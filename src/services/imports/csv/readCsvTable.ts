@@ -8,7 +8,7 @@ import {UnreadableStatementError} from '../statementErrors';
 import {isTableHeading, mergeTables} from './mergeTables';
 import {createPeriodDateReader} from './statementPeriod';
 import {CsvRecord, tokeniseCsv} from './tokeniseCsv';
-import {ColumnRole, findColumnRole, isMoneyRole} from './vocabulary';
+import {ColumnRole, findColumnRole, isMoneyRole} from '../parsing/vocabulary';
 
 const DELIMITERS = [',', ';', '\t', '|', '~', ':'];
 /** The number of leading lines in which the delimiter and the heading are sought. */

@@ -4,7 +4,7 @@ import {findCurrencyMark, isCurrencyCode} from '../parsing/currencies';
 import type {ColumnMapping} from '../statement';
 import {sampleRecords} from './profileColumns';
 import {CsvTable, getCell} from './readCsvTable';
-import {findColumnRole} from './vocabulary';
+import {findColumnRole} from '../parsing/vocabulary';
 
 const MIN_HOLDER_SHARE = 0.9;
 

@@ -2,7 +2,7 @@
 import {getMinorDigits} from '../../../utils/money';
 import {isBoilerplateOnly} from '../../../utils/payee';
 import type {ProgressOptions} from '../../../utils/progress';
-import {findBalanceLabel} from '../csv/vocabulary';
+import {findBalanceLabel} from './vocabulary';
 import {visitWithProgress} from '../iteration';
 import type {ParseSettings, Rejection, Statement, StatementRow} from '../statement';
 import {isOtherCurrency} from './currencies';

@@ -23,7 +23,7 @@ const MENTION_SCORE = 2.4;
 const LARGE_PRINT_RATIO = 1.6;
 
 const GREETING_PATTERN =
-  /^.*?(?:welcome ?to|(?:own(?:ed)?|operated|managed) by|(?:thanks?(?: ?you)?|tq) ?for ?(?:shopping|dining|visiting|choosing|eating)(?: ?(?:at|with))?|willkommen (?:bei|im|in)|bienvenue (?:chez|au|à|a)|bienvenidos? a|benvenuti (?:da|a)|welkom bij)\W*/i;
+  /^.*?(?:welcome ?to|(?:own(?:ed)?|operated|managed) by|thanks?(?: ?you)? ?for ?(?:shopping|dining|visiting|choosing|eating)(?: ?(?:at|with))?|willkommen (?:bei|im|in)|bienvenue (?:chez|au|à|a)|bienvenidos? a|benvenuti (?:da|a)|welkom bij)\W*/i;
 /** Matches from a branch number, a registration number or a phone number to the end. */
 const SUFFIX_PATTERN =
   /(\p{L}[^\p{L}\d]*?)(?:(?:store ?)?#|[(<]\s*[a-z]{0,3} ?\d|\(co\b|\b(?:tel|phone)\b|\d{4}|\.com\b).*$/iu;
@@ -31,7 +31,7 @@ const SUFFIX_PATTERN =
 const PRICE_PATTERN = /\s[$£€]?\d+[.,]\d\d(?: +\w)?$/;
 const REGISTRATION_PATTERN = /\(\s*\w{0,2}\d{5}|\d{5}-\w\b|(?:co|company|reg)\W*no/i;
 const DOMAIN_PATTERN =
-  /\b(?:w[aw]w ?\.? ?)?([a-z][a-z-]{2,})(?: ?\. ?(?:com|co\.uk)|\.(?:de|fr|es|it|nl))\b/i;
+  /\b(?:www ?\.? ?)?([a-z][a-z-]{2,})(?: ?\. ?(?:com|co\.uk)|\.(?:de|fr|es|it|nl))\b/i;
 /** The row after one of these names the customer. */
 const CUSTOMER_LABEL_PATTERN =
   /^(?:bill(?:ed)?|sold|ship|deliver|invoice) to\W*$|^(?:customer|kunde|client|cliente|klant) ?:$/i;

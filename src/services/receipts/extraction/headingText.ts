@@ -2,7 +2,7 @@
 import {createLabel, createLabelTest} from './labels';
 
 export const hasLegalForm = createLabelTest(
-  's[do]nbhd berhad enterprise trading gmbh limited ltd$ company$ corporation',
+  'sdnbhd berhad enterprise trading gmbh limited ltd$ company$ corporation',
   'ltd llc llp inc plc bhd pty sarl sas srl snc spa sl sa$ bv nv ag kg ohg s.b',
 );
 export const hasTradeWord = createLabelTest(
@@ -21,7 +21,7 @@ const hasDocumentWord = createLabelTest(
    proofofpurchase duplica reprint cardholder ^original$ welcome thank willkommen danke vielendank
    bienven benvenut welkom merci gracias grazie bedankt cashier survey feedback chance openinghours
    offnungszeit manager www http regno companyno ^gst ^vat terminal ^tel(?:no|nr)?$ dinein takeout
-   posted ^visa mastercard ^free(?:delivery|parking|wifi) ^(?:store|station|branch|filiale|sale)$`,
+   ^visa mastercard ^free(?:delivery|parking|wifi) ^(?:store|station|branch|filiale|sale)$`,
   `tel fax ^date ^time$ you ihre? votre please com gst ust fact siret nif cif wifi copia copie kopie
    merchant ^(?:est|dal|seit)$ since$ depuis$ desde$ sinds$`,
 );
