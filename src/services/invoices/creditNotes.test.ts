@@ -219,3 +219,16 @@ describe('any settled invoice', () => {
     expect(await listPostings()).toEqual(expected);
   });
 });
+
+test('removing the only payment of a twice credited invoice leaves no tax on the cash basis', async () => {
+  const standardLine = {qty: '1', unitPrice: 10_000, taxCodeId: 1};
+  const zeroRatedLine = {...standardLine, taxCodeId: 3};
+  const invoice = await issueTestDocument(books, {lines: [standardLine, zeroRatedLine]});
+  const payment = await payTestInvoice(books, invoice.id, 12_000);
+  await creditLines(invoice, [zeroRatedLine]);
+  await creditLines(invoice, [{...standardLine, unitPrice: 1000}]);
+
+  await removePayment(database, payment.id);
+
+  expect(await sumLedger('cash', 'tax')).toBe(0);
+});

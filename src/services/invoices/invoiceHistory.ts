@@ -76,6 +76,25 @@ function calculateCashCorrection(history: InvoiceHistory, creditNote: SalesDocum
   return sumAllocations(remainder) === 0 ? remainder : [];
 }
 
+/** The latest credit note takes the remainder. Earlier ones keep theirs while a settlement remains. */
+async function refreshCashCorrections(
+  session: Session,
+  business: Business,
+  history: InvoiceHistory,
+): Promise<void> {
+  const hasSettlement = history.payments.length + history.writeOffs.length > 0;
+  const creditNotes = history.creditNotes
+    .slice(hasSettlement ? -1 : 0)
+    .filter(creditNote => !isDateLocked(business, creditNote.issueDate))
+    .map(creditNote => ({
+      ...creditNote,
+      cashCorrection: hasSettlement ? calculateCashCorrection(history, creditNote) : [],
+    }));
+  if (creditNotes.length > 0) {
+    await storeDocuments(session, creditNotes);
+  }
+}
+
 function getSettlementStatus(invoice: Invoice, today: IsoDate): Invoice['status'] {
   if (getOutstanding(invoice) <= 0) {
     return 'paid';
@@ -107,9 +126,5 @@ export async function refreshInvoice(
   const updateItems = isOverdue(invoice, session.today) ? openReviewItems : resolveReviewItems;
   await updateItems(session, 'overdue', [id]);
 
-  const creditNote = history.creditNotes[history.creditNotes.length - 1];
-  if (creditNote && !isDateLocked(business, creditNote.issueDate)) {
-    const cashCorrection = calculateCashCorrection(history, creditNote);
-    await storeDocuments(session, [{...creditNote, cashCorrection}]);
-  }
+  await refreshCashCorrections(session, business, history);
 }
