@@ -9,7 +9,7 @@ import {createTestPlatform} from '../dev/platform/test';
 import {openCurrentBooks} from '../src/database/booksDirectory';
 import {navigationRef} from '../src/navigation/navigationRef';
 
-test('acceptance check 10: backup, delete all data and restore give identical books', async () => {
+test('acceptance 10: backup, delete all data and restore give identical books', async () => {
   const books = await createTestBooks(VAT_REGISTERED_BUSINESS);
   await generateBooks(books, 3, 2);
   const platform = await renderApp(books);

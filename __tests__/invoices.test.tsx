@@ -4,6 +4,7 @@ import {VAT_REGISTERED_BUSINESS} from '../dev/demo/businessSetups';
 import {enterText, openRoute, pressButton, pressTab, renderApp} from '../dev/testing/renderApp';
 import {addTestTransaction, createTestBooks} from '../dev/testing/testBooks';
 import {issueTestDocument, payTestInvoice} from '../dev/testing/testInvoices';
+import {saveCustomer} from '../src/services/invoices/customers';
 import {listDocuments} from '../src/services/invoices/documentLists';
 import {loadDocument} from '../src/services/invoices/documentStore';
 import {getProfit} from '../src/services/ledger/ledgerTotals';
@@ -126,6 +127,54 @@ test('takes back a reminder that was not sent', async () => {
   await pressButton('Remind');
 
   await waitFor(() => expect(platform.mailDrafts).toHaveLength(2));
+});
+
+test('blocks a second reminder within 7 days, and names the next date', async () => {
+  const {platform} = await openInvoice();
+  await pressButton('Remind');
+  await screen.findByText(/^Reminded today/);
+
+  await pressButton('Remind');
+
+  expect(await screen.findByText(/You can send the next on 22 March 2027/)).toBeOnTheScreen();
+  expect(platform.mailDrafts).toHaveLength(1);
+});
+
+test('offers to add the missing address of a tax invoice’s customer', async () => {
+  const books = await createTestBooks(VAT_REGISTERED_BUSINESS);
+  const customer = {name: 'Brook Café', email: '', address: '', country: 'GB'};
+  const customerId = await saveCustomer(books.database, customer);
+  await renderApp(books);
+  await openRoute('InvoiceEditor', {customerId});
+
+  await pressButton('Add address');
+  await enterText('Address', '9 Mill Lane');
+  await pressButton('Save customer');
+
+  await screen.findByRole('button', {name: 'Customer, Brook Café'});
+  await waitFor(() => expect(screen.queryByText('Add address')).toBeNull());
+});
+
+test('voids an unpaid invoice after confirmation', async () => {
+  const {books, invoice} = await openInvoice();
+
+  await chooseFromMenu('Void');
+  await screen.findByText('Void INV-0001?');
+  await pressButton('Void');
+
+  await screen.findByText('INV-0001 is void');
+  expect((await reload(books, invoice)).status).toBe('void');
+});
+
+test('writes off a small remainder as a bank fee', async () => {
+  await openInvoice({}, {}, (testBooks, {id}) => payTestInvoice(testBooks, id, 7000));
+
+  await chooseFromMenu('Write off');
+  await pressButton('Write it off');
+
+  expect(
+    await screen.findByRole('button', {name: /Written off.*Bank fee.*£1.96/}),
+  ).toBeOnTheScreen();
 });
 
 test('names the detail that an e-invoice lacks and opens its form', async () => {

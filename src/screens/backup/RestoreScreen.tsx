@@ -1,30 +1,17 @@
 import {ReactNode, useEffect, useEffectEvent, useState} from 'react';
 import {AppButton} from '../../components/AppButton';
-import {IconAvatar} from '../../components/Avatar';
-import {RowCard} from '../../components/Card';
-import {useConfirmation} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
-import {ListRow} from '../../components/ListRow';
-import {Notice} from '../../components/Notice';
 import {useProgressDialog} from '../../components/ProgressDialog';
 import {ScrollScreen} from '../../components/Screen';
-import {showToast} from '../../components/toast';
-import {useDatabase, useReplaceBooks} from '../../context/BooksContext';
-import {useFormatter} from '../../context/BusinessContext';
+import {useDatabase} from '../../context/BooksContext';
 import {usePlatform} from '../../context/PlatformContext';
 import {useAction} from '../../context/useAction';
 import type {ScreenProps} from '../../navigation/types';
 import type {PickedFile} from '../../platform/documentPicker';
 import {BackupProblem, InvalidBackupError} from '../../services/backup/backupFormat';
-import {BooksSummary, listLostNumbers, summariseBooks} from '../../services/backup/booksSummary';
-import {StagedRestore, stageRestore} from '../../services/backup/stageRestore';
-import {activateStagedBooks} from '../../services/backup/switchBooks';
-import {getLocalDate} from '../../utils/dates';
-import {PALETTE} from '../../utils/palette';
-import {BooksComparison} from './BooksComparison';
-
-const TITLE = 'Restore from backup';
-const MAX_LISTED_NUMBERS = 12;
+import {summariseBooks} from '../../services/backup/booksSummary';
+import {stageRestore} from '../../services/backup/stageRestore';
+import {CheckedBackup, RESTORE_TITLE, RestoreConfirmation} from './RestoreConfirmation';
 
 const PROBLEMS: Record<BackupProblem, string> = {
   foreign: 'This isn’t a Ledgerwren backup. Choose the JSON or ZIP file from Export and backup.',
@@ -36,72 +23,10 @@ const PROBLEMS: Record<BackupProblem, string> = {
   tooLarge: 'This ZIP holds more than 4 GB, so it isn’t a Ledgerwren backup.',
 };
 
-interface CheckedBackup {
-  fileName: string;
-  staged: StagedRestore;
-  current: BooksSummary | null;
-}
-
 function describeRestoreError(error: unknown): string | null {
   return error instanceof InvalidBackupError
     ? `${PROBLEMS[error.problem]} Nothing has been changed.`
     : null;
-}
-
-function describeLostNumbers(numbers: string[]): string {
-  const otherCount = numbers.length - MAX_LISTED_NUMBERS;
-  const list =
-    numbers.slice(0, MAX_LISTED_NUMBERS).join(', ') +
-    (otherCount > 0 ? ` and ${otherCount} more` : '');
-  return `Issued, but not in this backup: ${list}. These numbers won’t be used again.`;
-}
-
-function RestoreConfirmation({fileName, staged, current}: CheckedBackup): ReactNode {
-  const platform = usePlatform();
-  const replaceBooks = useReplaceBooks();
-  const requestConfirmation = useConfirmation();
-  const {formatDate} = useFormatter();
-  const lostNumbers = current ? listLostNumbers(current, staged) : [];
-
-  function confirmReplacement(): Promise<boolean> {
-    return requestConfirmation({
-      title: 'Replace your books?',
-      message:
-        'Everything on this phone is replaced by the backup. You can undo this until your next restore.',
-      confirmTitle: 'Replace my books',
-      isDestructive: true,
-    });
-  }
-
-  const restore = useAction(async () => {
-    if (current === null || (await confirmReplacement())) {
-      await replaceBooks(() => activateStagedBooks(platform));
-      showToast('Backup restored');
-    }
-  });
-
-  return (
-    <ScrollScreen
-      title={TITLE}
-      footer={
-        <AppButton title="Restore this backup" isBusy={restore.isPending} onPress={restore.run} />
-      }>
-      <RowCard>
-        <ListRow
-          title={fileName}
-          subtitle={`Made ${formatDate(getLocalDate(new Date(staged.createdAt)), 'long')} · checked and complete`}
-          leading={<IconAvatar icon="shield-check-outline" color={PALETTE.green} />}
-        />
-      </RowCard>
-      <BooksComparison
-        columns={[
-          ...(current ? [{title: 'This phone', summary: current}] : []),
-          {title: 'Backup', summary: staged},
-        ]}
-      />
-      {lostNumbers.length > 0 && <Notice tone="warning" text={describeLostNumbers(lostNumbers)} />}
-    </ScrollScreen>
-  );
 }
 
 export function RestoreScreen({route}: ScreenProps<'Restore'>): ReactNode {
@@ -141,7 +66,7 @@ export function RestoreScreen({route}: ScreenProps<'Restore'>): ReactNode {
   }
   return (
     <ScrollScreen
-      title={TITLE}
+      title={RESTORE_TITLE}
       footer={
         <AppButton
           title={problem ? 'Choose another file' : 'Choose a backup'}

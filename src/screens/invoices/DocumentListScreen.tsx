@@ -4,7 +4,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import type {ScreenProps} from '../../navigation/types';
 import {DocumentList} from './DocumentList';
-import {KIND_ICONS} from './DocumentRow';
+import {KIND_ICONS} from './kindIcons';
 
 const TEXTS = {
   quote: {

@@ -2,7 +2,6 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {IconAvatar, InitialsAvatar} from '../../components/Avatar';
 import {Chip} from '../../components/Chip';
-import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {MoneyText} from '../../components/MoneyText';
 import {useFormatter} from '../../context/BusinessContext';
@@ -10,16 +9,8 @@ import {useToday} from '../../context/PlatformContext';
 import type {DocumentListItem} from '../../services/invoices/documentLists';
 import {DOCUMENT_NAMES} from '../../services/invoices/documentNames';
 import {getOutstanding} from '../../services/invoices/outstanding';
-import type {DocumentKind} from '../../types/invoices';
-import {PALETTE} from '../../utils/palette';
+import {KIND_ICONS} from './kindIcons';
 import {describeTiming, getStatusLabel} from './wording';
-
-export const KIND_ICONS: Record<DocumentKind, {icon: IconName; color: string}> = {
-  invoice: {icon: 'file-document-outline', color: PALETTE.blue},
-  creditNote: {icon: 'file-undo-outline', color: PALETTE.orange},
-  quote: {icon: 'file-sign', color: PALETTE.purple},
-  repeating: {icon: 'repeat', color: PALETTE.teal},
-};
 
 interface DocumentRowProps {
   item: DocumentListItem;

@@ -12,7 +12,7 @@ import {TopTabs} from '../../components/TopTabs';
 import {useBooksQuery} from '../../context/useBooksQuery';
 import {InvoiceSummary, InvoiceTab, getInvoiceSummary} from '../../services/invoices/documentLists';
 import {DocumentList} from './DocumentList';
-import {KIND_ICONS} from './DocumentRow';
+import {KIND_ICONS} from './kindIcons';
 import {OwedCard} from './OwedCard';
 
 const TABS = [

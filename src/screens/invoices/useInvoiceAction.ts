@@ -1,6 +1,6 @@
 import {useFormatter} from '../../context/BusinessContext';
 import {Action, useAction} from '../../context/useAction';
-import {describeInvoiceError} from './wording';
+import {describeInvoiceError} from './describeInvoiceError';
 
 /** `useAction` with the user's words for the errors of invoice services. */
 export function useInvoiceAction<Input = void, Result = unknown>(

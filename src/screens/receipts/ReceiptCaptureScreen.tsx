@@ -32,7 +32,7 @@ export function ReceiptCaptureScreen({
   navigation,
   route,
 }: ScreenProps<'ReceiptCapture'>): ReactNode {
-  const {imageUri, transactionId, returnRouteKey} = route.params ?? {};
+  const {imageUri, returnRouteKey} = route.params ?? {};
   const platform = usePlatform();
   const [step, setStep] = useState<Step>(imageUri ? {name: 'sharedImage'} : {name: 'camera'});
   const openCamera = (): void => setStep({name: 'camera'});
@@ -93,7 +93,6 @@ export function ReceiptCaptureScreen({
       return (
         <ReviewStep
           scan={step.scan}
-          transactionId={transactionId}
           returnRouteKey={returnRouteKey}
           onCrop={() => setStep({...step, name: 'crop'})}
           onRetake={openCamera}

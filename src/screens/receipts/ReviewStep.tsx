@@ -35,7 +35,6 @@ import {useReceiptForm} from './useReceiptForm';
 
 interface ReviewStepProps {
   scan: Scan;
-  transactionId?: number;
   returnRouteKey?: string;
   onCrop: () => void;
   onRetake: () => void;
@@ -63,13 +62,7 @@ function useSuggestions(values: ReceiptValues | null): {
   return data ?? {};
 }
 
-export function ReviewStep({
-  scan,
-  transactionId,
-  returnRouteKey,
-  onCrop,
-  onRetake,
-}: ReviewStepProps): ReactNode {
+export function ReviewStep({scan, returnRouteKey, onCrop, onRetake}: ReviewStepProps): ReactNode {
   const books = useBooks();
   const {files} = usePlatform();
   const {business} = useReferenceData();
@@ -135,12 +128,12 @@ export function ReviewStep({
     }
   }
 
-  const fixedOutcome = transactionId !== undefined ? {transactionId} : returnRouteKey && 'return';
-  const footer = fixedOutcome ? (
+  const isForEditor = returnRouteKey !== undefined;
+  const footer = isForEditor ? (
     <AppButton
       title="Attach receipt"
       isBusy={save.isPending}
-      onPress={() => submitReceipt(fixedOutcome)}
+      onPress={() => submitReceipt('return')}
     />
   ) : (
     <>
@@ -183,7 +176,7 @@ export function ReviewStep({
           text="You already have a receipt with this merchant, date and total."
         />
       )}
-      {!fixedOutcome && (
+      {!isForEditor && (
         <View>
           <SectionHeader
             title={bestMatch ? 'Best match' : 'No match yet'}

@@ -2,8 +2,6 @@ import type {Feature} from '../../navigation/feature';
 
 export type ReceiptRoutes = {
   ReceiptCapture: {
-    /** The transaction that the receipt is attached to. */
-    transactionId?: number;
     /** An image from another app, which takes the place of the camera. */
     imageUri?: string;
     /** The key of a route that receives the saved receipt as its `scannedReceiptId` parameter. */

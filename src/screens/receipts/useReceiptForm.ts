@@ -14,7 +14,7 @@ import {
 } from '../../services/receipts/receiptValues';
 import type {Formatter} from '../../utils/formatter';
 
-export type ReceiptFormTexts = Record<ReceiptFieldName, string>;
+type ReceiptFormTexts = Record<ReceiptFieldName, string>;
 
 /** Where a field's current value was read, and whether the user has to confirm it. */
 export interface FieldSource extends FieldConfidence {

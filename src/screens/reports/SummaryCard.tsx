@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    minHeight: 44,
+    minHeight: sizes.touchTarget,
     paddingVertical: 6,
     marginHorizontal: -sizes.cardPadding,
     paddingHorizontal: sizes.cardPadding,

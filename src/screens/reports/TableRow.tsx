@@ -80,6 +80,7 @@ export function TableRow({
       <Touchable
         key={column}
         aria-label={`${label}, ${column}, ${formatMoney(figure.amount)}`}
+        disabled={figure.source === null && !onPressLabel}
         onPress={() => onPressCell({column, figure, isPrevious})}
         style={[styles.cell, layout.isList && styles.listCell, {width: layout.cellWidth}]}>
         {layout.isList && (
@@ -116,7 +117,7 @@ export function TableRow({
             <AppText
               variant={variant}
               color={onPressLabel && 'accent'}
-              numberOfLines={2}
+              numberOfLines={3}
               onPress={onPressLabel}
               style={styles.titleText}>
               {label}

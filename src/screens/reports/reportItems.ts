@@ -28,7 +28,7 @@ export type ReportItem = {key: string} & (
     ))
 );
 
-export interface ListMetrics {
+interface ListMetrics {
   width: number;
   fontScale: number;
   formatter: Formatter;

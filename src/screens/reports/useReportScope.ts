@@ -2,7 +2,7 @@ import {usePreference} from '../../context/usePreference';
 import {Period, parsePeriod, serialisePeriod} from '../../services/reports/periods';
 import type {Basis} from '../../types';
 
-export interface ReportScope {
+interface ReportScope {
   period: Period;
   basis: Basis;
   isLoaded: boolean;

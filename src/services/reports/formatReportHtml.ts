@@ -1,5 +1,6 @@
 import type {Formatter} from '../../utils/formatter';
 import {Html, createPrintDocument, html} from '../../utils/html';
+import {CHART_STYLES, renderChart} from './renderChart';
 import type {Report} from './report';
 import {ReportTable, TableRow, listReportTables} from './reportTables';
 
@@ -58,7 +59,8 @@ export function formatReportHtml(report: Report, formatter: Formatter): string {
         <p class="headline">${formatter.formatMoney(headline.figure.amount)}</p>
       </div>
     </header>
+    ${renderChart(report.chart, formatter)}
     ${listReportTables(report).map(table => renderTable(table, formatter))}
     <footer class="secondary">${notes.map(note => html`<p>${note}</p>`)}</footer>`;
-  return createPrintDocument(title, STYLES, body);
+  return createPrintDocument(title, STYLES + CHART_STYLES, body);
 }

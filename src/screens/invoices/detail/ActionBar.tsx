@@ -6,7 +6,7 @@ import {Icon, IconName} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
 import {useColors} from '../../../theme';
 
-export interface BarItem {
+interface BarItem {
   icon: IconName;
   label: string;
   isBusy?: boolean;

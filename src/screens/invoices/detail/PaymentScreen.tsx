@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {ReactNode, useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {View} from 'react-native';
 import {z} from 'zod';
 import {AppButton} from '../../../components/AppButton';
 import {RowCard} from '../../../components/Card';
@@ -10,12 +9,9 @@ import {createAmountSchema} from '../../../components/forms/amountSchema';
 import {AmountField, DateField, SelectField} from '../../../components/forms/fields';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {useUnsavedChangesGuard} from '../../../components/forms/useUnsavedChangesGuard';
-import {MoneyText} from '../../../components/MoneyText';
 import {QueryScreen} from '../../../components/QueryScreen';
 import {ScrollScreen} from '../../../components/Screen';
-import {SectionHeader} from '../../../components/SectionHeader';
 import {listAccountOptions} from '../../../components/sheets/referenceOptions';
-import {TextButton} from '../../../components/TextButton';
 import {showErrorToast, showToast} from '../../../components/toast';
 import {useDatabase} from '../../../context/BooksContext';
 import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
@@ -31,27 +27,15 @@ import {loadDocument} from '../../../services/invoices/documentStore';
 import {OverpaymentError, TransactionTooSmallError} from '../../../services/invoices/errors';
 import {getOutstanding} from '../../../services/invoices/outstanding';
 import {PaymentInput, recordPayment, recordRefund} from '../../../services/invoices/payments';
+import {proposePaymentAmount} from '../../../services/invoices/settlementDefaults';
 import type {SalesDocument} from '../../../types/invoices';
 import {useInvoiceAction} from '../useInvoiceAction';
-import {formatNearDate} from '../wording';
 import {BalanceCard} from './BalanceCard';
-import {ChoiceRow} from './ChoiceRow';
+import {DepositPicker} from './DepositPicker';
 
 interface PaymentFormProps {
   invoice: SalesDocument;
   candidates: DepositCandidate[];
-}
-
-const INITIAL_CANDIDATE_COUNT = 3;
-
-function describeFit(candidate: DepositCandidate): string | false {
-  if (candidate.namesInvoice) {
-    return 'names this invoice';
-  }
-  if (candidate.isSameAmount) {
-    return candidate.namesCustomer ? 'same amount and customer' : 'same amount';
-  }
-  return candidate.namesCustomer && 'same customer';
 }
 
 function PaymentForm({invoice, candidates}: PaymentFormProps): ReactNode {
@@ -62,16 +46,14 @@ function PaymentForm({invoice, candidates}: PaymentFormProps): ReactNode {
   const isRefund = getOutstanding(invoice) < 0;
   const noun = isRefund ? 'refund' : 'payment';
   const [deposit, setDeposit] = useState(candidates.find(isLikelyDeposit) ?? null);
-  const [visibleCount, setVisibleCount] = useState(INITIAL_CANDIDATE_COUNT);
 
-  function formatSuggestedAmount(candidate: DepositCandidate | null): string {
-    const limit = candidate?.unlinkedAmount ?? Infinity;
-    return formatter.formatAmountInput(Math.min(Math.abs(getOutstanding(invoice)), limit));
+  function formatProposedAmount(candidate: DepositCandidate | null): string {
+    return formatter.formatAmountInput(proposePaymentAmount(invoice, candidate));
   }
 
   const form = useForm({
     defaultValues: {
-      amount: formatSuggestedAmount(deposit),
+      amount: formatProposedAmount(deposit),
       date: today,
       accountId: accountOptions[0]?.value,
     },
@@ -113,7 +95,7 @@ function PaymentForm({invoice, candidates}: PaymentFormProps): ReactNode {
 
   function selectDeposit(candidate: DepositCandidate | null): void {
     setDeposit(candidate);
-    form.setValue('amount', formatSuggestedAmount(candidate), {shouldValidate: true});
+    form.setValue('amount', formatProposedAmount(candidate), {shouldValidate: true});
   }
 
   return (
@@ -122,36 +104,7 @@ function PaymentForm({invoice, candidates}: PaymentFormProps): ReactNode {
       footer={<AppButton title={`Save ${noun}`} isBusy={save.isPending} onPress={submit} />}>
       <BalanceCard invoice={invoice} />
       {candidates.length > 0 && (
-        <View>
-          <SectionHeader
-            title="Is it already in your books?"
-            trailing={
-              candidates.length > visibleCount && (
-                <TextButton title="Show more" onPress={() => setVisibleCount(candidates.length)} />
-              )
-            }
-          />
-          <RowCard>
-            {candidates.slice(0, visibleCount).map(candidate => (
-              <ChoiceRow
-                key={candidate.id}
-                title={candidate.displayPayee}
-                subtitle={[formatNearDate(formatter, candidate.date, today), describeFit(candidate)]
-                  .filter(text => text)
-                  .join(' · ')}
-                trailing={<MoneyText amount={candidate.unlinkedAmount} />}
-                isSelected={candidate.id === deposit?.id}
-                onPress={() => selectDeposit(candidate)}
-              />
-            ))}
-            <ChoiceRow
-              title="No, add it"
-              subtitle="A later import will recognise it"
-              isSelected={deposit === null}
-              onPress={() => selectDeposit(null)}
-            />
-          </RowCard>
-        </View>
+        <DepositPicker candidates={candidates} selected={deposit} onSelect={selectDeposit} />
       )}
       <RowCard>
         <AmountField control={control} name="amount" label="Amount" selectTextOnFocus />

@@ -2,28 +2,25 @@ import {useNavigation} from '@react-navigation/native';
 import {ReactNode, useRef} from 'react';
 import {useConfirmation} from '../../../components/ConfirmDialog';
 import {Icon} from '../../../components/Icon';
-import {Notice} from '../../../components/Notice';
 import {useChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {useDatabase} from '../../../context/BooksContext';
 import {useFormatter} from '../../../context/BusinessContext';
-import {usePlatform, useToday} from '../../../context/PlatformContext';
+import {usePlatform} from '../../../context/PlatformContext';
 import {hasXml} from '../../../services/invoices/documentFiles';
 import {ReminderTooSoonError} from '../../../services/invoices/errors';
 import {getOutstanding} from '../../../services/invoices/outstanding';
 import {
   REMINDER_INTERVAL_DAYS,
-  getReminderBlockEnd,
   mailDocument,
   preparePdf,
   sendReminder,
   setLastReminder,
 } from '../../../services/invoices/shareDocument';
 import type {SalesDocument} from '../../../types/invoices';
-import {getLocalDate} from '../../../utils/dates';
 import {useInvoiceAction} from '../useInvoiceAction';
 import {useMailContext} from '../useMailContext';
-import {formatNearDate} from '../wording';
 import {ActionBar} from './ActionBar';
+import {ReminderNotice} from './ReminderNotice';
 import {useXmlExport} from './useXmlExport';
 
 const SHARE_OPTIONS = [
@@ -34,27 +31,6 @@ const SHARE_OPTIONS = [
     leading: <Icon name="share-variant-outline" />,
   },
 ];
-
-function ReminderNotice(props: {invoice: SalesDocument; onRetract: () => void}): ReactNode {
-  const formatter = useFormatter();
-  const today = useToday();
-  const {lastReminderAt} = props.invoice;
-  if (lastReminderAt === null) {
-    return null;
-  }
-  const date = getLocalDate(new Date(lastReminderAt));
-  const blockEnd = getReminderBlockEnd(props.invoice, today);
-  const when = date === today ? 'today' : `on ${formatNearDate(formatter, date, today)}`;
-  const next =
-    blockEnd && ` You can remind again on ${formatNearDate(formatter, blockEnd, today)}.`;
-  return (
-    <Notice
-      icon="bell-check-outline"
-      text={`Reminded ${when}.${next ?? ''}`}
-      action={date === today ? {title: 'I didn’t send it', onPress: props.onRetract} : undefined}
-    />
-  );
-}
 
 /** Preview, share, remind and export. */
 export function SendActions({salesDocument}: {salesDocument: SalesDocument}): ReactNode {

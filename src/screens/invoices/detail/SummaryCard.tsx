@@ -13,6 +13,7 @@ import {useToday} from '../../../context/PlatformContext';
 import {getOutstanding, isOverdue} from '../../../services/invoices/outstanding';
 import {sizes, useColors} from '../../../theme';
 import type {SalesDocument} from '../../../types/invoices';
+import type {IsoDate} from '../../../utils/dates';
 import {describeDueDate, formatNearDate, getStatusLabel} from '../wording';
 
 function InvoiceBalance({invoice}: {invoice: SalesDocument}): ReactNode {
@@ -53,12 +54,13 @@ export function SummaryCard({salesDocument}: {salesDocument: SalesDocument}): Re
   const today = useToday();
   const {kind, status, customerId, voidDate} = salesDocument;
   const name = salesDocument.buyer?.name ?? '';
-  const formatDate = (date: string): string => formatNearDate(formatter, date, today);
+  const describeDate = (label: string, date: IsoDate): string =>
+    `${label}\u00a0${formatNearDate(formatter, date, today)}`;
   const dates = [
-    `Issued ${formatDate(salesDocument.issueDate)}`,
-    kind === 'invoice' && status !== 'void' && `due ${formatDate(salesDocument.dueDate)}`,
-    kind === 'quote' && `valid until ${formatDate(salesDocument.dueDate)}`,
-    voidDate !== null && `voided ${formatDate(voidDate)}`,
+    describeDate('Issued', salesDocument.issueDate),
+    kind === 'invoice' && status !== 'void' && describeDate('due', salesDocument.dueDate),
+    kind === 'quote' && describeDate('valid until', salesDocument.dueDate),
+    voidDate !== null && describeDate('voided', voidDate),
   ];
   return (
     <RowCard>

@@ -11,6 +11,7 @@ import {FormScreen} from '../../../components/forms/FormScreen';
 import {useUnsavedChangesGuard} from '../../../components/forms/useUnsavedChangesGuard';
 import {Notice} from '../../../components/Notice';
 import {QueryScreen} from '../../../components/QueryScreen';
+import {RadioRow} from '../../../components/RadioRow';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {showErrorToast, showToast} from '../../../components/toast';
 import {useDatabase} from '../../../context/BooksContext';
@@ -21,11 +22,11 @@ import type {ScreenProps} from '../../../navigation/types';
 import {loadDocument} from '../../../services/invoices/documentStore';
 import {OverpaymentError} from '../../../services/invoices/errors';
 import {getOutstanding} from '../../../services/invoices/outstanding';
+import {proposeWriteOffReason} from '../../../services/invoices/settlementDefaults';
 import {WriteOffInput, writeOffInvoice} from '../../../services/invoices/writeOffs';
 import type {SalesDocument} from '../../../types/invoices';
 import {useInvoiceAction} from '../useInvoiceAction';
 import {BalanceCard} from './BalanceCard';
-import {ChoiceRow} from './ChoiceRow';
 
 const REASONS = [
   {value: 'bankFee', title: 'Bank fee', subtitle: 'The customer paid it, and a bank kept it'},
@@ -37,9 +38,7 @@ function WriteOffForm({invoice}: {invoice: SalesDocument}): ReactNode {
   const formatter = useFormatter();
   const today = useToday();
   const outstanding = getOutstanding(invoice);
-  const [reason, setReason] = useState<WriteOffInput['reason']>(
-    invoice.paid > outstanding ? 'bankFee' : 'badDebt',
-  );
+  const [reason, setReason] = useState(proposeWriteOffReason(invoice));
   const form = useForm({
     defaultValues: {amount: formatter.formatAmountInput(outstanding), date: today},
     resolver: zodResolver(
@@ -76,11 +75,11 @@ function WriteOffForm({invoice}: {invoice: SalesDocument}): ReactNode {
         <SectionHeader title="Why won’t it arrive?" />
         <RowCard>
           {REASONS.map(({value, ...text}) => (
-            <ChoiceRow
+            <RadioRow
               key={value}
               {...text}
               isSelected={value === reason}
-              onPress={() => setReason(value)}
+              onSelect={() => setReason(value)}
             />
           ))}
         </RowCard>

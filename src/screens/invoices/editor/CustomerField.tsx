@@ -1,9 +1,12 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Control, useController} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
 import {IconAvatar, InitialsAvatar} from '../../../components/Avatar';
 import {ValueRow} from '../../../components/forms/FieldRow';
+import {Notice} from '../../../components/Notice';
 import {useChoiceSheet} from '../../../components/sheets/ChoiceSheet';
+import {sizes} from '../../../theme';
 import type {Customer} from '../../../types';
 import {PALETTE} from '../../../utils/palette';
 import type {EditorValues} from './editorValues';
@@ -12,9 +15,16 @@ interface CustomerFieldProps {
   control: Control<EditorValues>;
   customers: Customer[];
   isReadOnly: boolean;
+  /** Points out a missing address, which cannot be added to an issued invoice. */
+  needsAddress: boolean;
 }
 
-export function CustomerField({control, customers, isReadOnly}: CustomerFieldProps): ReactNode {
+export function CustomerField({
+  control,
+  customers,
+  isReadOnly,
+  needsAddress,
+}: CustomerFieldProps): ReactNode {
   const navigation = useNavigation();
   const route = useRoute();
   const chooseOption = useChoiceSheet();
@@ -49,13 +59,36 @@ export function CustomerField({control, customers, isReadOnly}: CustomerFieldPro
     }
   }
 
+  const customer = customers.find(({id}) => id === field.value);
+  const lacksAddress = needsAddress && customer?.address === '';
   return (
-    <ValueRow
-      label="Customer"
-      value={customers.find(customer => customer.id === field.value)?.name}
-      placeholder={customers.length === 0 ? 'Add a customer' : 'Choose'}
-      error={fieldState.error?.message}
-      onPress={isReadOnly ? undefined : changeCustomer}
-    />
+    <View>
+      <ValueRow
+        label="Customer"
+        value={customer?.name}
+        placeholder={customers.length === 0 ? 'Add a customer' : 'Choose'}
+        error={fieldState.error?.message}
+        onPress={isReadOnly ? undefined : changeCustomer}
+      />
+      {lacksAddress && (
+        <View style={styles.notice}>
+          <Notice
+            text="A tax invoice should show their address."
+            action={{
+              title: 'Add address',
+              onPress: () =>
+                navigation.navigate('CustomerEditor', {
+                  customerId: customer.id,
+                  focusField: 'address',
+                }),
+            }}
+          />
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: {paddingHorizontal: sizes.screenMargin, paddingBottom: 12},
+});

@@ -15,12 +15,8 @@ import type {EditorData} from '../../../services/invoices/documentDetail';
 import {saveDraft} from '../../../services/invoices/drafts';
 import {DOCUMENT_NAMES} from '../../../services/invoices/documentNames';
 import {saveTemplate} from '../../../services/invoices/repeatingInvoices';
-import {
-  EditorValues,
-  convertToDraftInput,
-  createEditorSchema,
-  createInitialValues,
-} from './editorValues';
+import {createEditorSchema} from './editorSchema';
+import {EditorValues, convertToDraftInput, createInitialValues} from './editorValues';
 import {HeaderFields} from './HeaderFields';
 import {LineList} from './LineList';
 import {MissingDetailsNotice} from './MissingDetailsNotice';

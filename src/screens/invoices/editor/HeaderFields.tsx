@@ -7,7 +7,7 @@ import {DateField, SelectField} from '../../../components/forms/fields';
 import {Pill, PillScroller} from '../../../components/Pill';
 import {useChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {useDateSheet} from '../../../components/sheets/DateSheet';
-import {useFormatter} from '../../../context/BusinessContext';
+import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
 import type {EditorData} from '../../../services/invoices/documentDetail';
 import {sizes} from '../../../theme';
 import {IsoDate, addDays, countDaysBetween} from '../../../utils/dates';
@@ -59,6 +59,7 @@ function EndDateField({form}: Pick<HeaderFieldsProps, 'form'>): ReactNode {
 export function HeaderFields({form, data}: HeaderFieldsProps): ReactNode {
   const {control} = form;
   const {kind, customers, origin} = data;
+  const {isTaxRegistered} = useReferenceData().business;
   const [issueDate, dueDate] = useWatch({control, name: ['issueDate', 'dueDate']});
   const termDays = countDaysBetween(issueDate, dueDate);
   const isTemplate = kind === 'repeating';
@@ -70,7 +71,12 @@ export function HeaderFields({form, data}: HeaderFieldsProps): ReactNode {
 
   return (
     <RowCard>
-      <CustomerField control={control} customers={customers} isReadOnly={isCreditNote} />
+      <CustomerField
+        control={control}
+        customers={customers}
+        isReadOnly={isCreditNote}
+        needsAddress={kind === 'invoice' && isTaxRegistered}
+      />
       {isCreditNote && <ValueRow label="For invoice" value={origin?.number} />}
       {isTemplate && (
         <SelectField

@@ -6,7 +6,7 @@ import {AppState} from 'react-native';
 import {describeError} from '../../../components/describeError';
 import {showErrorToast, showToast} from '../../../components/toast';
 import {useFormatter} from '../../../context/BusinessContext';
-import {describeInvoiceError} from '../wording';
+import {describeInvoiceError} from '../describeInvoiceError';
 import type {EditorValues} from './editorValues';
 
 const SAVE_DELAY_MS = 500;

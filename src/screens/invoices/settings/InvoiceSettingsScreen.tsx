@@ -23,7 +23,7 @@ import {
   loadSequences,
 } from '../../../services/invoices/numbering';
 import {PALETTE} from '../../../utils/palette';
-import {KIND_ICONS} from '../DocumentRow';
+import {KIND_ICONS} from '../kindIcons';
 import {formatTerms} from '../wording';
 
 const TERM_OPTIONS = [0, 7, 10, 14, 15, 21, 30, 45, 60].map(value => ({
