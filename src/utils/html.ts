@@ -25,6 +25,7 @@ export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Htm
 
 const PRINT_STYLES = `
   @page { margin: ${PAGE_MARGIN_POINTS}pt; }
+  @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); color: #666; font: 8pt Inter, Roboto, Arial, sans-serif; } }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { margin: 0; color: #212121; font: 10pt/1.4 Inter, -apple-system, Roboto, Arial, sans-serif; }
   table { width: 100%; border-collapse: collapse; }

@@ -36,7 +36,11 @@ function LockCover({isEnabled, children}: AppLockGateProps & {isEnabled: boolean
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isLocked} style={[styles.fill, isLocked && styles.hidden]}>
+      {/* Android would flatten this view while it has no props of its own, and so move the screens on locking. */}
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={[styles.fill, isLocked && styles.hidden]}>
         {children(isLocked)}
       </View>
       {isLocked && <LockScreen onUnlock={() => setIsLocked(false)} />}

@@ -1,10 +1,11 @@
 import {ReactNode, useEffect, useEffectEvent} from 'react';
-import {Keyboard, StatusBar, StyleSheet, View} from 'react-native';
+import {BackHandler, Keyboard, StatusBar, StyleSheet, View} from 'react-native';
 import {AppButton} from '../../components/AppButton';
 import {AppText} from '../../components/AppText';
 import {WrenLogo} from '../../components/WrenLogo';
 import {usePlatform} from '../../context/PlatformContext';
 import {useAction} from '../../context/useAction';
+import {useBackButton} from '../../context/useBackButton';
 import {createThemedStyles, useIsDark} from '../../theme';
 
 export function LockScreen({onUnlock}: {onUnlock: () => void}): ReactNode {
@@ -17,6 +18,9 @@ export function LockScreen({onUnlock}: {onUnlock: () => void}): ReactNode {
       deviceAuthentication.authenticate('Unlock your books'),
     {onSuccess: isAuthenticated => isAuthenticated && onUnlock()},
   );
+
+  // Going back would otherwise close the screens behind the lock.
+  useBackButton(BackHandler.exitApp);
 
   const promptOnce = useEffectEvent(() => unlock.run());
   useEffect(() => {

@@ -122,6 +122,7 @@ function InvoiceSearch(): ReactNode {
       header={
         <SearchField
           placeholder="Customer, number or item"
+          autoFocus
           value={searchText}
           onChange={setSearchText}
         />

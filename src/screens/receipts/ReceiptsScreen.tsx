@@ -53,6 +53,7 @@ function ReceiptList({receipts}: {receipts: ReceiptListItem[]}): ReactNode {
         data={items}
         keyExtractor={({id}) => String(id)}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={contentStyles.list}
         ListEmptyComponent={

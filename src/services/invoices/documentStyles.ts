@@ -1,6 +1,5 @@
 /** The stylesheet of a printed invoice, credit note or quote. */
 export const DOCUMENT_STYLES = `
-  @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); color: #666; font: 8pt Inter, Roboto, Arial, sans-serif; } }
   body { font-size: 9.5pt; overflow-wrap: anywhere; }
   h1, h2, p { margin: 0; }
   h1 { font-size: 22pt; line-height: 1.2; letter-spacing: -0.4pt; }

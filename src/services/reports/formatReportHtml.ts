@@ -13,12 +13,13 @@ const STYLES = `
   .secondary { color: #666666; font-size: 9pt; font-weight: 400; }
   .headline { font-size: 18pt; font-weight: 700; }
   table { margin-top: 16pt; }
-  th, td { padding: 5pt 6pt; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
+  th, td { padding: 3.5pt 6pt; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
   th { background: #e3f2fd; color: #1565c0; font-size: 9pt; }
   td { border-bottom: 0.5pt solid #e8e8e8; }
   .amount { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
-  th.amount { width: 64pt; white-space: normal; overflow-wrap: normal; }
+  th.amount { width: 78pt; white-space: normal; overflow-wrap: normal; }
   .total td { border-bottom: 1pt solid #212121; font-weight: 700; }
+  footer { break-before: avoid; }
   footer p { margin-top: 10pt; }
 `;
 

@@ -52,6 +52,7 @@ export function CustomersScreen({navigation}: ScreenProps<'Customers'>): ReactNo
         keyExtractor={customer => String(customer.id)}
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={contentStyles.list}
         ListHeaderComponent={
           <View style={styles.search}>
