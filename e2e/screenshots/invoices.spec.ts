@@ -70,6 +70,8 @@ test('invoices', async ({page}) => {
   await pressButton(page, 'Search invoices');
   await getInput(page, 'Customer, number or item').fill('alder');
   await captureScreen(page, 'invoices-list-search');
+  await getInput(page, 'Customer, number or item').fill('zzz');
+  await captureScreen(page, 'invoices-list-no-results');
   await pressButton(page, 'Close search');
 
   await pressButton(page, 'New invoice');
@@ -114,9 +116,26 @@ test('customers and invoice settings', async ({page}) => {
 });
 
 test('invoices of new books', async ({page}) => {
-  await completeFirstRun(page);
+  await completeFirstRun(page, {isTaxRegistered: true});
   await pressTab(page, 'Invoices');
   await captureScreen(page, 'invoices-other-empty');
   await pressButton(page, 'Create an invoice');
+  await pressButton(page, 'Customer, Add a customer');
+  await getInput(page, 'Name').fill('Brook Café');
+  await pressButton(page, 'Save customer');
   await captureScreen(page, 'invoices-editor-first');
+  await getInput(page, 'Description').fill('Call-out');
+  await getInput(page, 'Unit price').fill('60');
+  await pressButton(page, 'Issue invoice');
+  await pressButton(page, 'Issue');
+  await pressButton(page, 'Export XML');
+  await captureScreen(page, 'invoices-detail-missing-detail');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Void');
+  await page.getByText('Void INV-0001?').waitFor();
+  await pressButton(page, 'Void');
+  await captureScreen(page, 'invoices-detail-void');
+  await openRoute(page, 'DocumentList', {kind: 'quote'});
+  await captureScreen(page, 'invoices-list-no-quotes');
 });

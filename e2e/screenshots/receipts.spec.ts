@@ -1,3 +1,4 @@
+import {completeFirstRun} from '../firstRun';
 import {expect, openRoute, pressButton, test} from '../preview';
 import {RECEIPT_ROWS, showReceiptToCamera} from '../receiptPhoto';
 import {captureScreen, openDemoBooks} from './capture';
@@ -40,8 +41,10 @@ test('an unreadable photo', async ({page}) => {
   await captureScreen(page, 'receipts-review-unreadable');
 });
 
-test('no camera access', async ({page}) => {
-  await openDemoBooks(page);
+test('no receipts and no camera access', async ({page}) => {
+  await completeFirstRun(page);
+  await openRoute(page, 'Receipts');
+  await captureScreen(page, 'receipts-list-empty');
   await page.evaluate('window.preview.platform.camera.requestPermission = async () => false; 0');
   await openRoute(page, 'ReceiptCapture');
   await captureScreen(page, 'receipts-camera-denied');

@@ -77,9 +77,11 @@ export function AnswerView({answer, createdAt}: {answer: Answer; createdAt: stri
           )}
         </View>
       )}
-      <AppText variant="caption">
-        {notes.map(note => formatText(note, formatter)).join(' ')}
-      </AppText>
+      {notes.length > 0 && (
+        <AppText variant="caption">
+          {notes.map(note => formatText(note, formatter)).join(' ')}
+        </AppText>
+      )}
       <Chip
         tone="success"
         icon="shield-check-outline"

@@ -21,7 +21,7 @@ export function AssistantScreen(): ReactNode {
   const database = useDatabase();
   const formatter = useFormatter();
   const {localModel} = usePlatform();
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const messagesQuery = useBooksQuery(['assistantMessages'], listMessages);
   const [draft, setDraft] = useState('');
   const [pending, setPending] = useState<{question: string; previousId?: number} | null>(null);
@@ -44,7 +44,7 @@ export function AssistantScreen(): ReactNode {
   }
 
   async function confirmClear(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Clear the conversation?',
       message: 'Your questions and their answers are removed. Your books stay as they are.',
       confirmTitle: 'Clear',

@@ -1,6 +1,6 @@
 import {CommonActions, RouteProp, useNavigation, useRoute} from '@react-navigation/native';
 import {ReactNode, useEffect, useEffectEvent} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconAvatar} from '../../components/Avatar';
 import {IconButton} from '../../components/IconButton';
@@ -104,7 +104,7 @@ export function ReceiptField({receiptId, onChange, isReadOnly}: ReceiptFieldProp
       />
     );
   }
-  const description = `${receipt.merchant} · ${formatMoney(receipt.total)}`;
+  const total = formatMoney(receipt.total);
   return (
     <FieldRow
       label="Receipt"
@@ -114,13 +114,16 @@ export function ReceiptField({receiptId, onChange, isReadOnly}: ReceiptFieldProp
         )
       }>
       <Touchable
-        aria-label={`View receipt, ${description}`}
+        aria-label={`View receipt, ${receipt.merchant} · ${total}`}
         style={styles.value}
         onPress={() => navigation.navigate('ReceiptViewer', {receiptId: receipt.id})}>
         <ReceiptThumbnail imagePath={receipt.imagePath} />
-        <AppText variant="label" numberOfLines={2} style={styles.description}>
-          {description}
-        </AppText>
+        <View style={styles.description}>
+          <AppText variant="label" numberOfLines={1}>
+            {receipt.merchant}
+          </AppText>
+          <AppText variant="caption">{total}</AppText>
+        </View>
       </Touchable>
     </FieldRow>
   );

@@ -4,6 +4,7 @@ import {AppText} from '../../../components/AppText';
 import {RowCard} from '../../../components/Card';
 import {Icon, IconName} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useColors} from '../../../theme';
 
 interface BarItem {
@@ -16,6 +17,7 @@ interface BarItem {
 /** A card of icon buttons side by side. False items are left out. */
 export function ActionBar({items}: {items: (BarItem | false)[]}): ReactNode {
   const {accent} = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <RowCard>
       <View style={styles.bar}>
@@ -28,7 +30,7 @@ export function ActionBar({items}: {items: (BarItem | false)[]}): ReactNode {
               aria-busy={isBusy}
               feedback="highlight"
               onPress={() => onPress()}
-              style={styles.item}>
+              style={[styles.item, isLargeText && styles.wideItem]}>
               {isBusy ? (
                 <ActivityIndicator aria-label="Working" color={accent} style={styles.spinner} />
               ) : (
@@ -45,8 +47,9 @@ export function ActionBar({items}: {items: (BarItem | false)[]}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row'},
-  item: {flex: 1, alignItems: 'center', gap: 4, paddingVertical: 12},
+  bar: {flexDirection: 'row', flexWrap: 'wrap'},
+  item: {flexGrow: 1, flexBasis: '25%', alignItems: 'center', gap: 4, paddingVertical: 12},
+  wideItem: {flexBasis: '50%'},
   spinner: {height: 24},
   label: {fontWeight: '500'},
 });

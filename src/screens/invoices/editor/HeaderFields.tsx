@@ -9,6 +9,7 @@ import {useChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {useDateSheet} from '../../../components/sheets/DateSheet';
 import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
 import type {EditorData} from '../../../services/invoices/documentDetail';
+import {issuesTaxInvoices} from '../../../services/invoices/taxInvoice';
 import {sizes} from '../../../theme';
 import {IsoDate, addDays, countDaysBetween} from '../../../utils/dates';
 import {FREQUENCY_LABELS, PAYMENT_TERMS, formatTerms} from '../wording';
@@ -59,7 +60,7 @@ function EndDateField({form}: Pick<HeaderFieldsProps, 'form'>): ReactNode {
 export function HeaderFields({form, data}: HeaderFieldsProps): ReactNode {
   const {control} = form;
   const {kind, customers, origin} = data;
-  const {isTaxRegistered} = useReferenceData().business;
+  const {business} = useReferenceData();
   const [issueDate, dueDate] = useWatch({control, name: ['issueDate', 'dueDate']});
   const termDays = countDaysBetween(issueDate, dueDate);
   const isTemplate = kind === 'repeating';
@@ -75,7 +76,7 @@ export function HeaderFields({form, data}: HeaderFieldsProps): ReactNode {
         control={control}
         customers={customers}
         isReadOnly={isCreditNote}
-        needsAddress={kind === 'invoice' && isTaxRegistered}
+        needsAddress={kind === 'invoice' && issuesTaxInvoices(business)}
       />
       {isCreditNote && <ValueRow label="For invoice" value={origin?.number} />}
       {isTemplate && (

@@ -6,6 +6,7 @@ import {RowCard} from '../../../components/Card';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {showToast} from '../../../components/toast';
 import {Touchable} from '../../../components/Touchable';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
 import type {EditorData} from '../../../services/invoices/documentDetail';
 import {MAX_LINE_COUNT} from '../../../services/invoices/drafts';
@@ -49,6 +50,7 @@ export function LineList({form, data, openIndex, onOpen}: LineListProps): ReactN
   const {control} = form;
   const reference = useReferenceData();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const {fields, append, insert, remove} = useFieldArray({control, name: 'lines'});
   useWatch({control, name: 'lines'});
   // Unlike the watched value, getValues agrees with `fields` in the render after an append or remove.
@@ -100,21 +102,21 @@ export function LineList({form, data, openIndex, onOpen}: LineListProps): ReactN
               <ClosedLine key={fields[index]?.id} line={line} index={index} onOpen={onOpen} />
             ),
           )}
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, !isLargeText && styles.buttonRow]}>
             <AppButton
               kind="secondary"
               icon="plus"
               title={isFull ? `${MAX_LINE_COUNT} items at most` : 'Add item'}
               isDisabled={isFull}
               onPress={() => addLine(false)}
-              style={styles.button}
+              style={!isLargeText && styles.rowButton}
             />
             {data.kind !== 'creditNote' && !isFull && (
               <AppButton
                 kind="secondary"
                 title="Add discount"
                 onPress={() => addLine(true)}
-                style={styles.button}
+                style={!isLargeText && styles.rowButton}
               />
             )}
           </View>
@@ -129,6 +131,7 @@ export function LineList({form, data, openIndex, onOpen}: LineListProps): ReactN
 
 const styles = StyleSheet.create({
   lines: {gap: 8},
-  buttons: {flexDirection: 'row', gap: 8},
-  button: {flex: 1},
+  buttons: {gap: 8},
+  buttonRow: {flexDirection: 'row'},
+  rowButton: {flex: 1},
 });
