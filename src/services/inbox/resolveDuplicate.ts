@@ -4,6 +4,7 @@ import {reviewItems} from '../../database/schema';
 import type {TransactionRecord} from '../../types';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
 import {loadTransaction} from '../transactions/loadTransactions';
+import {reflagDuplicates} from '../transactions/reflagDuplicates';
 import {removeTransactions} from '../transactions/removeTransactions';
 import {storeTransactions} from '../transactions/storeTransactions';
 import {calculateCategoryTax} from '../transactions/tax';
@@ -100,7 +101,12 @@ export function mergeDuplicates(database: Database, ids: [number, number]): Prom
     await removeTransactions(session, reference, [removed.id]);
     await storeTransactions(session, reference, [merged]);
     await restoreReceiptLinks(session, [merged]);
-    return {changedCount: 2, previousRecords: [kept, removed, ...otherSides], resolvedItemIds};
+    return {
+      changedCount: 2,
+      previousRecords: [kept, removed, ...otherSides],
+      resolvedItemIds,
+      openedItemIds: await reflagDuplicates(session, resolvedItemIds),
+    };
   });
 }
 

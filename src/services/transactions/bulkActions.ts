@@ -9,6 +9,7 @@ import {isDateLocked} from '../settings/lockDate';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
 import {isLikelySuggestion} from './likelySuggestion';
 import {loadTransactions} from './loadTransactions';
+import {reflagDuplicates} from './reflagDuplicates';
 import {removeTransactions} from './removeTransactions';
 import {storeTransactions} from './storeTransactions';
 import {confirmRecord, setCategory} from './transactionRecord';
@@ -125,6 +126,6 @@ export function deleteTransactions(
       change.changedCount += records.length;
       change.previousRecords.push(...records, ...otherSides);
     });
-    return change;
+    return {...change, openedItemIds: await reflagDuplicates(session, change.resolvedItemIds)};
   });
 }

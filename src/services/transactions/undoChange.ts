@@ -1,6 +1,7 @@
 import {eq, sql} from 'drizzle-orm';
+import {isInList} from '../../database/bulk';
 import type {Database, Session} from '../../database/database';
-import {receipts} from '../../database/schema';
+import {receipts, reviewItems} from '../../database/schema';
 import type {TransactionRecord} from '../../types';
 import {indexById} from '../../utils/collections';
 import {reopenReviewItems, resolveReviewItems} from '../inbox/reviewItems';
@@ -14,6 +15,8 @@ export interface ChangeOutcome {
   /** Every changed or deleted record as it was, in the order of the changes. */
   previousRecords: TransactionRecord[];
   resolvedItemIds: number[];
+  /** The duplicate items that took the place of resolved ones. */
+  openedItemIds?: number[];
 }
 
 /** An outcome with what `undoChange` needs to revert it. */
@@ -91,6 +94,9 @@ export function undoChange(database: Database, change: Change): Promise<void> {
     const records = indexById([...change.previousRecords].reverse());
     await storeTransactions(session, await loadReferenceData(session), [...records.values()]);
     await restoreReceiptLinks(session, records.values());
+    await session.db
+      .delete(reviewItems)
+      .where(isInList(reviewItems.id, change.openedItemIds ?? []));
     await reopenReviewItems(session, change.resolvedItemIds);
   });
 }
