@@ -18,29 +18,40 @@ interface ProgressDialogProps {
   onCancel: () => void;
 }
 
+/** The dialog blocks touches at once but appears only after this, so a quick operation shows no flash. */
+const APPEARANCE_DELAY_MS = 300;
+
 function ProgressDialog({title, connect, onCancel}: ProgressDialogProps): ReactNode {
   const styles = useStyles();
   const dialogStyles = useDialogStyles();
   const [fraction, setFraction] = useState(0);
+  const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => connect(setFraction), [connect]);
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   useBackButton(onCancel);
 
   return (
     <View
+      collapsable={false}
       role="dialog"
       aria-modal
       accessibilityViewIsModal
       aria-label={title}
-      style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <View style={[dialogStyles.dialog, styles.dialog]}>
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-        <ProgressBar fraction={fraction} label={title} />
-        <AppButton kind="secondary" title="Cancel" onPress={onCancel} />
-      </View>
+      style={[StyleSheet.absoluteFill, styles.scrim, isVisible && styles.visibleScrim]}>
+      {isVisible && (
+        <View style={[dialogStyles.dialog, styles.dialog]}>
+          <AppText variant="heading" role="heading">
+            {title}
+          </AppText>
+          <ProgressBar fraction={fraction} label={title} />
+          <AppButton kind="secondary" title="Cancel" onPress={onCancel} />
+        </View>
+      )}
     </View>
   );
 }
@@ -72,6 +83,7 @@ export function useProgressDialog(): <T>(title: string, operation: Operation<T>)
 }
 
 const useStyles = createThemedStyles(colors => ({
-  scrim: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim},
+  scrim: {alignItems: 'center', justifyContent: 'center'},
+  visibleScrim: {backgroundColor: colors.scrim},
   dialog: {gap: 20},
 }));

@@ -19,7 +19,12 @@ export function ScreenFooter({children}: PropsWithChildren): ReactNode {
     <KeyboardStickyView offset={{opened: bottom}}>
       <View style={[styles.footer, isLargeText && styles.wrapped, {paddingBottom: bottom + 12}]}>
         {buttons.map((button, index) => (
-          <View key={index} style={styles.button}>
+          <View
+            key={index}
+            style={[
+              styles.button,
+              (isLargeText || index === buttons.length - 1) && styles.wideButton,
+            ]}>
             {button}
           </View>
         ))}
@@ -40,5 +45,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
   },
   wrapped: {flexWrap: 'wrap'},
-  button: {flexGrow: 1, flexShrink: 1},
+  button: {flexShrink: 1, minWidth: 96},
+  wideButton: {flexGrow: 1},
 }));

@@ -22,6 +22,16 @@ function isTabShown(): boolean {
   return navigationRef.isReady() && navigationRef.getRootState()?.routes.at(-1)?.name === 'Tabs';
 }
 
+function useBottomClearance(): number {
+  const {bottom} = useSafeAreaInsets();
+  const isOnTab = useSyncExternalStore(subscribeToNavigation, isTabShown);
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  return Math.max(
+    bottom + (isOnTab ? TAB_CLEARANCE : FOOTER_CLEARANCE),
+    keyboardHeight + FOOTER_CLEARANCE,
+  );
+}
+
 function ToastMessage({
   type,
   text1,
@@ -30,13 +40,14 @@ function ToastMessage({
   hide,
 }: ToastConfigParams<{action?: ToastAction}>): ReactNode {
   const styles = useStyles();
+  const marginBottom = useBottomClearance();
   const action = props?.action;
   const isError = type === 'error';
   if (!isVisible) {
     return null;
   }
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, {marginBottom}]}>
       <Icon
         name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
         size={20}
@@ -65,16 +76,8 @@ const CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
-  const {bottom} = useSafeAreaInsets();
-  const clearance = useSyncExternalStore(subscribeToNavigation, isTabShown)
-    ? TAB_CLEARANCE
-    : FOOTER_CLEARANCE;
-  // The library avoids the keyboard only on iOS, and there it would cover the footer above it.
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
-  const bottomOffset = Math.max(bottom + clearance, keyboardHeight + FOOTER_CLEARANCE);
-  return (
-    <Toast config={CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />
-  );
+  // The library reads its offset only when a toast is shown, and avoids the keyboard only on iOS.
+  return <Toast config={CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

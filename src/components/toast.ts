@@ -20,3 +20,7 @@ export function showErrorToast(text: string): void {
   Toast.show({type: 'error', text1: text, props: {}, visibilityTime: LONG_DURATION_MS});
   AccessibilityInfo.announceForAccessibility(text);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

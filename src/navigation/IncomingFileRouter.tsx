@@ -6,7 +6,7 @@ import {usePlatform} from '../context/PlatformContext';
 import type {PickedFile} from '../platform/documentPicker';
 import {navigationRef} from './navigationRef';
 
-/** The backup reader brings in zod, which the start-up does not need. */
+/** Keeps the backup reader, which the classifier imports, out of the start-up. */
 function loadClassifier(): typeof import('../services/backup/classifyFile') {
   return require('../services/backup/classifyFile');
 }

@@ -13,10 +13,19 @@ export interface FieldRowProps extends PropsWithChildren {
   hint?: string;
   /** A chip or a button at the end of the row. */
   accessory?: ReactNode;
+  /** Puts the label beside the value's first line. */
+  isMultiline?: boolean;
 }
 
 /** One row of a form card: the label, the value as children, and the error below it. */
-export function FieldRow({label, error, hint, accessory, children}: FieldRowProps): ReactNode {
+export function FieldRow({
+  label,
+  error,
+  hint,
+  accessory,
+  isMultiline,
+  children,
+}: FieldRowProps): ReactNode {
   const isStacked = useIsLargeText();
   const message = error ?? hint;
   return (
@@ -26,7 +35,11 @@ export function FieldRow({label, error, hint, accessory, children}: FieldRowProp
           <AppText
             variant="section"
             color={error ? 'error' : 'secondary'}
-            style={[styles.label, !isStacked && styles.labelColumn]}>
+            style={[
+              styles.label,
+              !isStacked && styles.labelColumn,
+              !isStacked && isMultiline && styles.topLabel,
+            ]}>
             {label}
           </AppText>
           <View style={!isStacked && styles.value}>{children}</View>
@@ -95,6 +108,7 @@ const styles = StyleSheet.create({
   stackedField: {flex: 1},
   label: {fontWeight: '400', paddingVertical: 6},
   labelColumn: {width: 92},
+  topLabel: {alignSelf: 'flex-start', paddingTop: 15},
   value: {flex: 1},
   valueText: {paddingVertical: 8},
   message: {marginTop: -4, paddingBottom: 10},

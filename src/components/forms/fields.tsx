@@ -29,7 +29,12 @@ export function TextField<Values extends FieldValues, Output>(
   const {control, name, label, hint, accessory, onChangeText, ...inputProps} = props;
   const {field, fieldState} = useController({control, name});
   return (
-    <FieldRow label={label} hint={hint} error={fieldState.error?.message} accessory={accessory}>
+    <FieldRow
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      accessory={accessory}
+      isMultiline={props.multiline}>
       <AppTextInput
         ref={field.ref}
         aria-label={label}
