@@ -1,6 +1,6 @@
 import {eq} from 'drizzle-orm';
-import type {Database} from '../../database/database';
-import {reviewItems} from '../../database/schema';
+import type {Database, Session} from '../../database/database';
+import {matchedBankLines, reviewItems} from '../../database/schema';
 import type {TransactionRecord} from '../../types';
 import {ReferenceData, loadReferenceData} from '../settings/referenceData';
 import {loadTransaction} from '../transactions/loadTransactions';
@@ -83,6 +83,19 @@ function mergeRecords(
   return setPayee(merged, kept.displayPayee, [...notes].join('\n'));
 }
 
+/** A typed payment or transfer keeps its own date, so a later import needs that of its bank line. */
+async function rememberBankLine(
+  {db}: Session,
+  kept: TransactionRecord,
+  {importBatchId, date, normPayee}: TransactionRecord,
+): Promise<void> {
+  if (!kept.isBankLine && importBatchId !== null) {
+    await db
+      .insert(matchedBankLines)
+      .values({transactionId: kept.id, importBatchId, date, normPayee});
+  }
+}
+
 /** Merges a duplicate pair into one transaction that has its receipt, notes, category and FITID. */
 export function mergeDuplicates(database: Database, ids: [number, number]): Promise<Change> {
   return writeChange(database, async session => {
@@ -101,6 +114,7 @@ export function mergeDuplicates(database: Database, ids: [number, number]): Prom
     await removeTransactions(session, reference, [removed.id]);
     await storeTransactions(session, reference, [merged]);
     await restoreReceiptLinks(session, [merged]);
+    await rememberBankLine(session, kept, removed);
     return {
       changedCount: 2,
       previousRecords: [kept, removed, ...otherSides],

@@ -1,4 +1,6 @@
 import {VAT_REGISTERED_BUSINESS} from '../../../dev/demo/businessSetups';
+import {importStatement, previewStatement} from '../../../dev/demo/importStatement';
+import {writeCsv} from '../../../dev/testing/statementFiles';
 import {createTestBooks} from '../../../dev/testing/testBooks';
 import {issueTestDocument, payTestInvoice} from '../../../dev/testing/testInvoices';
 import {
@@ -6,6 +8,8 @@ import {
   createTestDraft,
   readAllTransactions,
 } from '../../../dev/testing/testTransactions';
+import {commitImport} from '../imports/commitImport';
+import {DEFAULT_CHOICES, setRowsIncluded} from '../imports/preview';
 import {loadInbox} from '../inbox/loadInbox';
 import {mergeDuplicates} from '../inbox/resolveDuplicate';
 import {markOverdueInvoices} from '../invoices/overdue';
@@ -68,4 +72,17 @@ test('shows what is still to pay on an overdue invoice in the inbox', async () =
   expect(items).toMatchObject([
     {kind: 'overdue', outstanding: 4196, isPartPaid: true, lateDayCount: 9},
   ]);
+});
+
+test('does not import a bank line again that was merged into a payment of another day', async () => {
+  const {database, transactionId} = await createPartPaidInvoice();
+  const file = {accountId: 1, content: writeCsv([['2027-03-14', 'BACS CREDIT', DEPOSIT.amount]])};
+  const {preview} = await previewStatement(database, file);
+  const choices = setRowsIncluded(DEFAULT_CHOICES, preview.rows, true);
+  await commitImport(database, {fileName: 'statement.csv', preview, choices});
+  await mergeDuplicates(database, [transactionId, transactionId + 1]);
+
+  const {addedCount} = await importStatement(database, file);
+
+  expect(addedCount).toBe(0);
 });

@@ -1,7 +1,7 @@
 import {eq, sql} from 'drizzle-orm';
 import {isInList} from '../../database/bulk';
 import type {Database, Session} from '../../database/database';
-import {receipts, reviewItems} from '../../database/schema';
+import {matchedBankLines, receipts, reviewItems} from '../../database/schema';
 import type {TransactionRecord} from '../../types';
 import {indexById} from '../../utils/collections';
 import {reopenReviewItems, resolveReviewItems} from '../inbox/reviewItems';
@@ -84,6 +84,12 @@ export async function restoreReceiptLinks(
   }
 }
 
+/** Removes the bank lines that a merge matched to those of `records` that had none. */
+async function releaseBankLines({db}: Session, records: TransactionRecord[]): Promise<void> {
+  const typedIds = records.filter(record => !record.isBankLine).map(record => record.id);
+  await db.delete(matchedBankLines).where(isInList(matchedBankLines.transactionId, typedIds));
+}
+
 /** Reverts `change`. Throws `StaleChangeError` when a later action has touched the same records. */
 export function undoChange(database: Database, change: Change): Promise<void> {
   return database.write(async session => {
@@ -91,9 +97,10 @@ export function undoChange(database: Database, change: Change): Promise<void> {
       throw new StaleChangeError();
     }
     // A record that changed twice is restored to its earliest state.
-    const records = indexById([...change.previousRecords].reverse());
-    await storeTransactions(session, await loadReferenceData(session), [...records.values()]);
-    await restoreReceiptLinks(session, records.values());
+    const records = [...indexById([...change.previousRecords].reverse()).values()];
+    await storeTransactions(session, await loadReferenceData(session), records);
+    await restoreReceiptLinks(session, records);
+    await releaseBankLines(session, records);
     await session.db
       .delete(reviewItems)
       .where(isInList(reviewItems.id, change.openedItemIds ?? []));
