@@ -93,6 +93,7 @@ export const DEMO_PAYEES: DemoPayee[] = [
     amounts: [-2400, -2400],
     dayOfMonth: 19,
   },
+  {bankText: 'DD HMRC VAT #', category: 'taxPayments', amounts: [-108000, -108000], dayOfMonth: 22},
   {bankText: 'ACCOUNT FEE', category: 'bankFees', amounts: [-850, -850], dayOfMonth: 27},
   {
     bankText: 'STANDING ORDER TO J MARLOW DRAWINGS',

@@ -8,6 +8,7 @@ import {
 } from '../../src/services/imports/prepareImport';
 import {DEFAULT_CHOICES} from '../../src/services/imports/preview';
 import {readStatementSource} from '../../src/services/imports/readStatement';
+import type {ProgressOptions} from '../../src/utils/progress';
 
 export interface StatementFile {
   content: Uint8Array | string;
@@ -21,19 +22,21 @@ export interface StatementFile {
 export async function previewStatement(
   database: Database,
   {content, accountId, localeDateOrder = 'DMY'}: StatementFile,
+  options: ProgressOptions = {},
 ): Promise<PreparedImport> {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  const source = await readStatementSource(bytes);
+  const source = await readStatementSource(bytes, options);
   const accountIds = listAccountLabels(source).map(() => accountId);
-  return prepareImport(database, {source, accountIds, localeDateOrder});
+  return prepareImport(database, {source, accountIds, localeDateOrder}, options);
 }
 
 /** Imports a file as a user does who changes nothing in the preview. */
 export async function importStatement(
   database: Database,
   file: StatementFile,
+  options: ProgressOptions = {},
 ): Promise<ImportResult> {
-  const {preview} = await previewStatement(database, file);
+  const {preview} = await previewStatement(database, file, options);
   const fileName = file.fileName ?? `statement.${preview.format}`;
-  return commitImport(database, {fileName, preview, choices: DEFAULT_CHOICES});
+  return commitImport(database, {fileName, preview, choices: DEFAULT_CHOICES}, options);
 }
