@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Icon} from './Icon';
 import {ListRow, ListRowProps} from './ListRow';
 import {Touchable} from './Touchable';
@@ -19,8 +20,16 @@ export function RadioRow({isSelected, onSelect, ...rowProps}: RadioRowProps): Re
       onPress={() => onSelect()}>
       <ListRow
         {...rowProps}
-        accessory={<Icon name={icon} color={isSelected ? 'accent' : 'secondary'} />}
+        accessory={
+          <View style={styles.radio}>
+            <Icon name={icon} color={isSelected ? 'accent' : 'secondary'} />
+          </View>
+        }
       />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  radio: {paddingLeft: 8},
+});

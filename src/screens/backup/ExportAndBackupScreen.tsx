@@ -33,7 +33,7 @@ const BACKUPS: ExportChoice[] = [
   {
     kind: 'archive',
     title: 'Everything (ZIP)',
-    subtitle: 'A backup with receipts and invoice PDFs that anyone can open',
+    subtitle: 'A backup, plus receipt photos and invoice PDFs',
     icon: 'folder-zip-outline',
     color: PALETTE.orange,
   },

@@ -10,13 +10,14 @@ import type {DocumentLine} from '../../types/invoices';
 export function LineRow({line}: {line: DocumentLine}): ReactNode {
   const {formatDecimalInput, formatMoney} = useFormatter();
   const price = `${formatDecimalInput(line.qty)} × ${formatMoney(line.unitPrice)}`;
+  const taxName = line.taxName.replaceAll(' ', '\u00a0');
   return (
     <View style={styles.row}>
       <View style={styles.text}>
         <AppText variant="label" color={line.description ? 'text' : 'secondary'}>
           {line.description || 'New item'}
         </AppText>
-        <AppText variant="caption">{line.taxName ? `${price} · ${line.taxName}` : price}</AppText>
+        <AppText variant="caption">{taxName ? `${price} · ${taxName}` : price}</AppText>
       </View>
       <MoneyText amount={line.lineNet} />
     </View>

@@ -22,8 +22,6 @@ export const FREQUENCY_LABELS: Record<Schedule['frequency'], string> = {
   yearly: 'Yearly',
 };
 
-export const PAYMENT_TERMS = [0, 7, 14, 30, 60];
-
 export function formatTerms(dayCount: number): string {
   return dayCount === 0 ? 'On receipt' : formatCount(dayCount, 'day');
 }

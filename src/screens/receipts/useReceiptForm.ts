@@ -3,7 +3,6 @@ import {useMemo, useState} from 'react';
 import {Control, useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {createAmountSchema} from '../../components/forms/amountSchema';
-import {showErrorToast} from '../../components/toast';
 import {useFormatter} from '../../context/BusinessContext';
 import type {FieldConfidence} from '../../database/schema/receipts';
 import {
@@ -88,14 +87,15 @@ export function useReceiptForm({
   function submit(onValid: (values: ReceiptValues) => void): void {
     const unconfirmedSources = sources.filter(({status}) => status === 'unconfirmed');
     handleSubmit(values => {
-      for (const {field} of unconfirmedSources) {
-        setError(field, {message: 'Check it on the photo, then confirm.'});
-      }
-      const [firstSource] = unconfirmedSources;
-      if (firstSource) {
-        // On a small phone, the field can be out of view.
-        showErrorToast(`Confirm the ${firstSource.field} first`);
-      } else {
+      unconfirmedSources.forEach(({field}, index) =>
+        // On a small phone the field can be out of view, and focus scrolls to it.
+        setError(
+          field,
+          {message: 'Check it on the photo, then confirm.'},
+          {shouldFocus: index === 0},
+        ),
+      );
+      if (unconfirmedSources.length === 0) {
         onValid(values);
       }
     })();

@@ -31,7 +31,7 @@ export function FigureRow({row, isTotal, largestShare, onPress}: FigureRowProps)
       {icon !== undefined && <IconAvatar icon={icon as IconName} color={color} />}
       <View style={styles.content}>
         <View style={styles.line}>
-          <AppText variant={isTotal ? 'strong' : 'label'} numberOfLines={2}>
+          <AppText variant={isTotal ? 'strong' : 'label'} numberOfLines={3}>
             {label}
           </AppText>
           {detail !== undefined && <AppText variant="caption">{detail}</AppText>}

@@ -29,7 +29,7 @@ import {useInvoiceAction} from '../useInvoiceAction';
 import {BalanceCard} from './BalanceCard';
 
 const REASONS = [
-  {value: 'bankFee', title: 'Bank fee', subtitle: 'The customer paid it, and a bank kept it'},
+  {value: 'bankFee', title: 'Bank fee', subtitle: 'It was paid, but a bank kept it'},
   {value: 'badDebt', title: 'Bad debt', subtitle: 'The customer will not pay it'},
 ] as const;
 

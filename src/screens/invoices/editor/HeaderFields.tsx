@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {RowCard} from '../../../components/Card';
 import {ValueRow} from '../../../components/forms/FieldRow';
 import {DateField, SelectField} from '../../../components/forms/fields';
-import {Pill, PillScroller} from '../../../components/Pill';
+import {Pill, PillGroup} from '../../../components/Pill';
 import {useChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {useDateSheet} from '../../../components/sheets/DateSheet';
 import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
@@ -12,7 +12,7 @@ import type {EditorData} from '../../../services/invoices/documentDetail';
 import {issuesTaxInvoices} from '../../../services/invoices/taxInvoice';
 import {sizes} from '../../../theme';
 import {IsoDate, addDays, countDaysBetween} from '../../../utils/dates';
-import {FREQUENCY_LABELS, PAYMENT_TERMS, formatTerms} from '../wording';
+import {FREQUENCY_LABELS, formatTerms} from '../wording';
 import {CustomerField} from './CustomerField';
 import type {EditorValues} from './editorValues';
 
@@ -25,6 +25,13 @@ const FREQUENCY_OPTIONS = Object.entries(FREQUENCY_LABELS).map(([value, label]) 
   value,
   label,
 }));
+
+/** Returns day counts: the common ones, and for an invoice also the business's usual term. */
+function listTermShortcuts({kind, paymentTermDays}: EditorData): number[] {
+  return kind === 'quote'
+    ? [7, 14, 30, 60]
+    : [...new Set([0, 7, 14, 30, paymentTermDays])].sort((a, b) => a - b);
+}
 
 function EndDateField({form}: Pick<HeaderFieldsProps, 'form'>): ReactNode {
   const {field, fieldState} = useController({control: form.control, name: 'endDate'});
@@ -101,8 +108,8 @@ export function HeaderFields({form, data}: HeaderFieldsProps): ReactNode {
             label={kind === 'quote' ? 'Valid until' : 'Due'}
           />
           <View style={styles.terms}>
-            <PillScroller>
-              {PAYMENT_TERMS.filter(dayCount => dayCount > 0 || kind !== 'quote').map(dayCount => (
+            <PillGroup>
+              {listTermShortcuts(data).map(dayCount => (
                 <Pill
                   key={dayCount}
                   label={dayCount === 0 ? 'Now' : formatTerms(dayCount)}
@@ -110,7 +117,7 @@ export function HeaderFields({form, data}: HeaderFieldsProps): ReactNode {
                   onPress={() => setTerms(issueDate, dayCount)}
                 />
               ))}
-            </PillScroller>
+            </PillGroup>
           </View>
         </View>
       )}
