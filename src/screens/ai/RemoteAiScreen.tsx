@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {ReactNode, useState} from 'react';
+import {ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {Keyboard} from 'react-native';
 import {AppButton} from '../../components/AppButton';
 import {RowCard} from '../../components/Card';
 import {useConfirmation} from '../../components/ConfirmDialog';
@@ -14,22 +13,16 @@ import {showToast} from '../../components/toast';
 import {useDatabase} from '../../context/BooksContext';
 import {usePlatform} from '../../context/PlatformContext';
 import {useAction} from '../../context/useAction';
-import {Provider, RemoteCategoriserError} from '../../platform/remoteCategoriser';
-import {RemoteAiSettings, checkProvider, saveRemoteAiSettings} from '../../services/ai/providerKey';
+import {RemoteAiSettings, saveRemoteAiSettings} from '../../services/ai/providerKey';
 import {VENDORS} from '../../services/ai/remote/vendors';
 import {PayloadPreview} from './PayloadPreview';
 import {ProviderFields} from './ProviderFields';
 import {useIsOnline, useRemoteAiSettings, useStageState} from './aiQueries';
 import {OFFLINE_TEXT, describeRemoteProblem} from './aiText';
 import {RemoteAiFormResult, RemoteAiFormValues, remoteAiFormSchema} from './remoteAiForm';
+import {useKeyCheck} from './useKeyCheck';
 
 const TITLE = 'Remote AI';
-
-interface KeyCheck {
-  provider: Provider;
-  tone: 'success' | 'error';
-  text: string;
-}
 
 function RemoteStatusNotice({isEnabled, provider}: RemoteAiSettings): ReactNode {
   const isOnline = useIsOnline();
@@ -46,10 +39,10 @@ function RemoteStatusNotice({isEnabled, provider}: RemoteAiSettings): ReactNode 
 
 function RemoteAiForm({settings}: {settings: RemoteAiSettings}): ReactNode {
   const database = useDatabase();
-  const {keyStore, remoteCategoriser} = usePlatform();
+  const {keyStore} = usePlatform();
   const requestConfirmation = useConfirmation();
   const isOnline = useIsOnline();
-  const [keyCheck, setKeyCheck] = useState<KeyCheck | null>(null);
+  const {check, keyCheck} = useKeyCheck();
   const form = useForm<RemoteAiFormValues, unknown, RemoteAiFormResult>({
     resolver: zodResolver(remoteAiFormSchema),
     defaultValues: {
@@ -75,25 +68,6 @@ function RemoteAiForm({settings}: {settings: RemoteAiSettings}): ReactNode {
       },
     },
   );
-  const check = useAction(async (provider: Provider) => {
-    Keyboard.dismiss();
-    setKeyCheck(null);
-    const {name} = VENDORS[provider.vendorId];
-    try {
-      setKeyCheck(
-        (await checkProvider(remoteCategoriser, provider))
-          ? {provider, tone: 'success', text: `The key works with ${name}.`}
-          : {
-              provider,
-              tone: 'error',
-              text: `${name} took the key, but its answer was unusable. Try another model.`,
-            },
-      );
-    } catch (error) {
-      const failure = error instanceof RemoteCategoriserError ? error.failure : 'unavailable';
-      setKeyCheck({provider, tone: 'error', text: describeRemoteProblem(failure, name)});
-    }
-  });
 
   async function removeKey(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -6,6 +6,7 @@ import {IconAvatar, InitialsAvatar} from '../../../components/Avatar';
 import {ValueRow} from '../../../components/forms/FieldRow';
 import {Notice} from '../../../components/Notice';
 import {useChoiceSheet} from '../../../components/sheets/ChoiceSheet';
+import {hideToast} from '../../../components/toast';
 import {sizes} from '../../../theme';
 import type {Customer} from '../../../types';
 import {PALETTE} from '../../../utils/palette';
@@ -51,6 +52,8 @@ export function CustomerField({
   }
 
   async function changeCustomer(): Promise<void> {
+    // The toast that asks for a customer would outlast the choice.
+    hideToast();
     const choice = customers.length === 0 ? 'new' : await chooseCustomer();
     if (choice === 'new') {
       navigation.navigate('CustomerEditor', {returnKey: route.key});

@@ -6,7 +6,7 @@ import {RowCard} from '../../../components/Card';
 import {TextField} from '../../../components/forms/fields';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {Notice} from '../../../components/Notice';
-import {showErrorToast} from '../../../components/toast';
+import {hideToast, showErrorToast} from '../../../components/toast';
 import {useDatabase} from '../../../context/BooksContext';
 import {useFormatter, useReferenceData} from '../../../context/BusinessContext';
 import {useToday} from '../../../context/PlatformContext';
@@ -75,7 +75,10 @@ export function DocumentEditor({data, draftId, customerId}: DocumentEditorProps)
   }
 
   function renderSubmitButton(title: string, action: Action<void>): ReactNode {
-    const submit = form.handleSubmit(() => action.run(), revealErrors);
+    const submit = form.handleSubmit(() => {
+      hideToast();
+      return action.run();
+    }, revealErrors);
     return <AppButton title={title} isBusy={action.isPending} onPress={submit} />;
   }
 
