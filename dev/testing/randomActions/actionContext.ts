@@ -38,7 +38,7 @@ export interface RandomAction {
   run(context: ActionContext): Promise<unknown>;
 }
 
-/** The books hold nothing that the action could apply to. */
+/** The books hold nothing that the action could apply to. It is thrown before any write. */
 export class NoCandidateError extends Error {}
 
 export function pickCandidate<T>({random}: ActionContext, candidates: readonly T[]): T {

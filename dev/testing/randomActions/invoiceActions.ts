@@ -86,8 +86,10 @@ export const INVOICE_ACTIONS: Record<string, RandomAction> = {
     async run(context) {
       const {database, random} = context;
       const draft = await startCreditNote(database, pickInvoice(context, () => true).id);
-      const line = pickCandidate(context, draft.lines);
-      const lines = random.pickItem([draft.lines, [line], [{...line, qty: '0.33'}]]);
+      const index = random.nextInteger(0, Math.max(draft.lines.length - 1, 0));
+      const oneLine = draft.lines.slice(index, index + 1);
+      const partOfLine = oneLine.map(line => ({...line, qty: '0.33'}));
+      const lines = random.pickItem([draft.lines, oneLine, partOfLine]);
       await saveDraft(database, {...draft, lines}, draft.id);
       await issueDocument(database, draft.id);
     },
