@@ -35,3 +35,27 @@ for (const [name, content] of Object.entries(FILES)) {
     await expect(page.getByRole('button', {name: 'Profit £1,010.41'})).toBeVisible();
   });
 }
+
+test.describe('on a German phone', () => {
+  test.use({locale: 'de-DE'});
+
+  test('a statement with semicolons and decimal commas gives its sum as the profit', async ({
+    page,
+  }) => {
+    const content =
+      'Buchungstag;Empfänger;Betrag\n14.03.25;Zorba;1.284,50\n18.03.25;Kränzle;-34,40\n';
+    await completeFirstRun(page);
+    await page.evaluate('window.preview.platform.localModel.classify = async () => null');
+
+    await pressButton(page, 'Import a statement');
+    await pickFile(page, 'Choose file', {
+      name: 'Umsätze.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(content, 'latin1'),
+    });
+    await pressButton(page, 'Continue');
+    await pressButton(page, 'Import 2 transactions');
+
+    await expect(page.getByText('1.250,10 €')).toBeVisible();
+  });
+});

@@ -8,17 +8,17 @@ test('a business set up for another country survives a reload', async ({page}) =
   await pressButton(page, /^Country, /);
   await page.getByPlaceholder('Search').fill('germ');
   await pressButton(page, 'Germany');
-  await pressButton(page, /^Year starts, 1 January/);
+  await pressButton(page, /^Year starts, 1 Jan/);
   await page.getByLabel('Month').selectOption({label: 'July'});
   await pressButton(page, 'Done');
-  await expect(page.getByRole('button', {name: 'Year starts, 1 July'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Year starts, 1 Jul'})).toBeVisible();
   await pressButton(page, 'Start my books');
   await expect(page.getByRole('tab', {name: 'Inbox'})).toBeVisible();
 
   await page.reload();
   await pressButton(page, 'Settings');
 
-  await expect(page.getByText('EUR · year starts 1 July')).toBeVisible();
+  await expect(page.getByText('EUR · year starts 1 Jul')).toBeVisible();
 });
 
 test('a likely cause leads to an agreed account', async ({page}) => {

@@ -28,7 +28,9 @@ test('inbox', async ({page}) => {
   await pressButton(page, /\d+ \w+ and \d+ \w+/);
   await captureScreen(page, 'inbox-duplicate');
   await pressButton(page, 'Merge');
-  await captureScreen(page, 'inbox-next-item');
+  await captureScreen(page, 'inbox-overdue');
+  await pressButton(page, 'Skip');
+  await captureScreen(page, 'inbox-receipt');
   await pressButton(page, 'Back');
 
   await openRoute(page, 'AutomaticallySorted');
@@ -88,7 +90,7 @@ test('new transaction', async ({page}) => {
   await captureScreen(page, 'transaction-split');
 });
 
-test('invoice payment', async ({page}) => {
+test('restricted transactions', async ({page}) => {
   await openDemoBooks(page);
   await pressTab(page, 'Transactions');
   await pressButton(page, 'Category');
@@ -98,6 +100,12 @@ test('invoice payment', async ({page}) => {
     .first()
     .click();
   await captureScreen(page, 'transaction-invoice-payment');
+  await pressButton(page, 'Back');
+
+  await openRoute(page, 'LockDate');
+  await pressButton(page, 'Lock books');
+  await openRoute(page, 'TransactionEditor', {transactionId: 1});
+  await captureScreen(page, 'transaction-locked');
 });
 
 test('new books', async ({page}) => {

@@ -5,7 +5,7 @@ import {isAutoApplied} from '../../services/transactions/transactionRecord';
 import type {Tone} from '../../theme/tokens';
 import type {Formatter} from '../../utils/formatter';
 
-export interface RowFlag {
+interface RowFlag {
   label: string;
   explanation: string;
   tone: Tone;

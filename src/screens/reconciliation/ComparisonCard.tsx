@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  figures: {flexDirection: 'row', gap: 12, marginTop: 8},
-  figure: {flex: 1},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: 12, marginTop: 8},
+  figure: {flexGrow: 1, minWidth: '40%'},
 });

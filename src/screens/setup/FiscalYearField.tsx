@@ -7,17 +7,18 @@ import {useBottomSheet} from '../../components/sheets/BottomSheet';
 import {useFormatter} from '../../context/BusinessContext';
 import {listFiscalStartDays} from '../../services/settings/businessDetails';
 import {FONT_FAMILY, createThemedStyles, sizes, useColors} from '../../theme';
-import {FiscalYearStart, addMonths} from '../../utils/dates';
+import {FiscalYearStart, IsoDate, addDays, addMonths} from '../../utils/dates';
 import type {Formatter} from '../../utils/formatter';
 
 const MONTHS = Array.from({length: 12}, (_, index) => index + 1);
 
-export function getMonthName({formatDate}: Formatter, month: number): string {
-  return formatDate(addMonths('2001-01-01', month - 1), 'month');
+/** Returns a day in an arbitrary year, for formats that leave the year out. */
+function createDate(month: number, day: number): IsoDate {
+  return addDays(addMonths('2001-01-01', month - 1), day - 1);
 }
 
-export function formatFiscalYearStart(formatter: Formatter, start: FiscalYearStart): string {
-  return `${start.fiscalStartDay} ${getMonthName(formatter, start.fiscalStartMonth)}`;
+export function formatFiscalYearStart({formatDate}: Formatter, start: FiscalYearStart): string {
+  return formatDate(createDate(start.fiscalStartMonth, start.fiscalStartDay), 'short');
 }
 
 interface FiscalYearProps {
@@ -63,7 +64,7 @@ function FiscalYearPicker({value, onChange}: FiscalYearProps): ReactNode {
               <Picker.Item
                 key={number}
                 value={number}
-                label={getMonthName(formatter, number)}
+                label={formatter.formatDate(createDate(number, 1), 'month')}
                 fontFamily={FONT_FAMILY}
               />
             ))}

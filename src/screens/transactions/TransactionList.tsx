@@ -3,18 +3,13 @@ import {FlashList, FlashListRef} from '@shopify/flash-list';
 import {ReactElement, ReactNode, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CardSegment} from '../../components/Card';
-import {MoneyText} from '../../components/MoneyText';
 import {QueryView} from '../../components/QueryView';
-import {SectionHeader} from '../../components/SectionHeader';
-import {useFormatter, useReferenceData} from '../../context/BusinessContext';
-import {useToday} from '../../context/PlatformContext';
+import {useReferenceData} from '../../context/BusinessContext';
 import {isDateLocked} from '../../services/settings/lockDate';
-import {getNetAmount} from '../../services/transactions/amounts';
-import type {DayTotals, TransactionListItem} from '../../services/transactions/listTransactions';
+import type {TransactionListItem} from '../../services/transactions/listTransactions';
 import type {TransactionFilter} from '../../services/transactions/transactionFilter';
 import {sizes} from '../../theme';
-import {addDays} from '../../utils/dates';
-import {InOutTotals} from './InOutTotals';
+import {DayHeader} from './DayHeader';
 import {SelectionBar} from './SelectionBar';
 import {OpenRowRef, SwipeAction, SwipeActions} from './SwipeActions';
 import {TransactionRow} from './TransactionRow';
@@ -30,31 +25,6 @@ interface TransactionListProps {
   emptyState: ReactNode;
   /** Shows a day's money in and money out in place of their difference. */
   showsInAndOut?: boolean;
-}
-
-function DayHeader({
-  totals,
-  showsInAndOut,
-}: {
-  totals: DayTotals;
-  showsInAndOut?: boolean;
-}): ReactNode {
-  const {formatDate} = useFormatter();
-  const today = useToday();
-  const {date} = totals;
-  const relativeName = {[today]: 'Today', [addDays(today, -1)]: 'Yesterday'}[date];
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  const netTotal = (
-    <MoneyText amount={getNetAmount(totals)} isSigned variant="section" color="secondary" />
-  );
-  return (
-    <View style={styles.dayHeader}>
-      <SectionHeader
-        title={relativeName ?? formatDate(date, isThisYear ? 'weekday' : 'full')}
-        trailing={showsInAndOut ? <InOutTotals totals={totals} /> : netTotal}
-      />
-    </View>
-  );
 }
 
 /** The transactions that match `filter`, by day, with swipe actions and multiple selection. */
@@ -135,6 +105,5 @@ export function TransactionList(props: TransactionListProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: sizes.screenMargin, paddingBottom: sizes.addButtonClearance},
-  dayHeader: {paddingTop: 4},
   placeholder: {paddingTop: 12},
 });

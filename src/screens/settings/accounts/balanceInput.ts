@@ -3,7 +3,7 @@ import type {Account} from '../../../types';
 import type {Formatter} from '../../../utils/formatter';
 import {negateAmount} from '../../../utils/money';
 
-export interface BalanceInput {
+interface BalanceInput {
   amount: string;
   isOwed: boolean;
 }

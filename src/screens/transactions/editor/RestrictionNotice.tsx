@@ -27,6 +27,7 @@ export function RestrictionNotice({
           icon="lock-outline"
           tone="warning"
           text={`Your books are locked up to ${formatDate(lockDate)}, so this can’t be changed.`}
+          action={{title: 'Unlock', onPress: () => navigation.navigate('LockDate')}}
         />
       )}
       {invoiceId !== null && record.linkedAmount > 0 && (

@@ -40,7 +40,7 @@ export interface FormValues {
 
 export type FormOutput = Omit<TransactionDraft, 'id' | 'suggestion'>;
 
-export type EditorForm = UseFormReturn<FormValues, unknown, FormOutput>;
+type EditorForm = UseFormReturn<FormValues, unknown, FormOutput>;
 
 /** What each part of the editor works on. */
 export interface EditorProps {
