@@ -16,11 +16,11 @@ async function searchTransactions(page: Page, text: string): Promise<void> {
 test('clears the inbox: a category, a rule, and a duplicate', async ({page}) => {
   await openPreview(page, 'demo');
 
-  await pressButton(page, /^The Lantern/);
+  await pressButton(page, /^R Holt/);
   await pressButton(page, /^(Change|Choose a category)$/);
-  await page.getByLabel('Search', {exact: true}).fill('meal');
-  await pressButton(page, 'Meals');
-  await expect(page.getByText('The Lantern filed under Meals')).toBeVisible();
+  await page.getByLabel('Search', {exact: true}).fill('contract');
+  await pressButton(page, 'Contractors');
+  await expect(page.getByText(/^R Holt .* filed under Contractors/)).toBeVisible();
   await pressButton(page, 'Back');
 
   await pressButton(page, /^Northgate Trade Counter/);
@@ -38,7 +38,7 @@ test('clears the inbox: a category, a rule, and a duplicate', async ({page}) => 
   await expect(page.getByText('Merged into one transaction')).toBeVisible();
   await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', {name: /^(The Lantern|Northgate|Fuel Stop)/})).toBeHidden();
+  await expect(page.getByRole('button', {name: /^(R Holt|Northgate|Fuel Stop)/})).toBeHidden();
 });
 
 test('splits a transaction, deletes it with a swipe, and undoes that', async ({page}) => {

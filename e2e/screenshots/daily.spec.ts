@@ -11,13 +11,11 @@ async function chooseCategory(page: Page, option: string): Promise<void> {
 
 test('inbox', async ({page}) => {
   await openDemoBooks(page);
-  await page.getByRole('button', {name: 'Accept all'}).waitFor();
+  const suggestedRow = page.getByRole('button', {name: /\? \d+%/}).first();
+  await suggestedRow.waitFor();
   await captureScreen(page, 'inbox');
 
-  await page
-    .getByRole('button', {name: /\? \d+%/})
-    .first()
-    .click();
+  await suggestedRow.click();
   await captureScreen(page, 'inbox-category');
   await page.getByRole('heading', {name: /^Transaction$|^Filed together/}).waitFor();
   await pressButton(page, /\d{4} · Business current/);
@@ -37,7 +35,7 @@ test('inbox', async ({page}) => {
   await captureScreen(page, 'inbox-sorted');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'Accept all');
+  await pressButton(page, /^Accept .* for /);
   await captureScreen(page, 'inbox-accepted');
 });
 
