@@ -41,14 +41,15 @@ function askQuestions(questions: string[]): Result[] {
   }
 }
 
+/** Compares magnitudes, because `expected` gives spending unsigned. The service tests cover signs. */
 function getOutcome(expected: Case[1], {status, figures = []}: Result): Outcome {
   if (status !== 'answered') {
     return expected === null && status === 'unsupported' ? 'right' : 'declined';
   }
-  const values = figures.map(figure => figure.value);
+  const values = figures.map(figure => Math.abs(figure.value));
   const isRight = Array.isArray(expected)
-    ? expected.every(value => values.includes(value))
-    : values[0] === expected;
+    ? expected.every(value => values.includes(Math.abs(value)))
+    : expected !== null && values[0] === Math.abs(expected);
   return isRight ? 'right' : 'wrong';
 }
 

@@ -42,18 +42,18 @@ beforeAll(async () => {
 
 describe('a question', () => {
   test.each([
-    ['What did I spend on fuel last month?', 24000],
-    ['What did I spend on fuel last month including VAT?', 28800],
-    ['How much did I spend at Shell in 2027?', 9000],
-    ['How much did I spend at Quaysdie?', 20000],
-    ['How much did I spend on petrol and diesel in February?', 24000],
-    ['Spending in February excluding rent', 75000],
+    ['What did I spend on fuel last month?', -24000],
+    ['What did I spend on fuel last month including VAT?', -28800],
+    ['How much did I spend at Shell in 2027?', -9000],
+    ['How much did I spend at Quaysdie?', -20000],
+    ['How much did I spend on petrol and diesel in February?', -24000],
+    ['Spending in February excluding rent', -75000],
     ['How much has Brook Cafe paid me?', 3000],
     ['How much did I invoice in January?', 7196],
-    ['How much did I take out last month?', 50000],
-    ['How much did I repay on loans?', 25000],
-    ['What was my largest payment in February?', 65000],
-    ['Top merchants', 65000],
+    ['How much did I take out last month?', -50000],
+    ['How much did I repay on loans?', -25000],
+    ['What was my largest payment in February?', -65000],
+    ['Top merchants', -65000],
     ['How many payments did I make to O2?', 3],
     ['Average rent per month last quarter', 0],
     ['What was my balance at the end of January?', 490400],
@@ -61,6 +61,12 @@ describe('a question', () => {
     ['Who is late?', 4196],
     ['How much was I owed at the end of February?', 7196],
     ['How much VAT did I collect in February?', 40000],
+    ['How much VAT did I pay in February?', -5000],
+    ["What's the most I've ever paid Shell?", -6000],
+    ['Is Brook up to date with payments?', 4196],
+    ['Sorry to bother you but I need the rent for February', -65000],
+    ["I'm doing my paperwork. What was the rent in February?", -65000],
+    ["I'm meeting my accountant tomorrow, what did I spend in January?", -6000],
   ])('"%s" gets %i', async (question, expectedValue) => {
     const {values} = await askTestQuestions(books, question);
 
@@ -116,17 +122,17 @@ describe('a question', () => {
 
     const {values} = await askTestQuestions(otherBooks, 'What did I spend on the credit card?');
 
-    expect(values).toEqual([700]);
+    expect(values).toEqual([-700]);
   });
 });
 
 describe('a follow-up', () => {
   test.each([
-    [['Fuel costs last month', 'and last year?'], 2000],
-    [['What did I spend last month?', 'just fuel'], 24000],
+    [['Fuel costs last month', 'and last year?'], -2000],
+    [['What did I spend last month?', 'just fuel'], -24000],
     [['What did I spend last month?', 'and income?'], 200000],
-    [['Fuel costs last month', 'what about the month before?'], 5000],
-    [['Top merchants last month', 'just fuel'], 20000],
+    [['Fuel costs last month', 'what about the month before?'], -5000],
+    [['Top merchants last month', 'just fuel'], -20000],
     [['How much has Brook paid me?', 'What do they owe?'], 4196],
   ])('%j gets %i', async (questions, expectedValue) => {
     const {values} = await askTestQuestions(books, ...questions);
@@ -151,6 +157,9 @@ describe('a question that is not understood', () => {
     ['What does Mill Café owe?', '“Mill Café”'],
     ['What did I spend last summer?', '“summer”'],
     ['Payments over 100 in February', '“over 100”'],
+    ["I'm working on the loft, what did I spend in February?", '“loft”'],
+    ["I'm selling the boat, what did it cost in February?", '“boat”'],
+    ['How many employees do I have?', "won't guess"],
     ['Profit after tax', '“after tax”'],
     ['Spending in January and this year', 'the period'],
     ['Should I register for VAT?', 'advice'],
@@ -171,7 +180,7 @@ describe('a question that is not understood', () => {
 
     const {values} = await askTestQuestions(books, roofing.question);
 
-    expect(values).toEqual([20000]);
+    expect(values).toEqual([-20000]);
   });
 });
 

@@ -9,6 +9,7 @@ import {describeRefusal} from './describeRefusal';
 import {buildQuery} from './parsing/buildQuery';
 import {DeclinedError} from './parsing/declinedError';
 import {parseQuestion} from './parsing/parseQuestion';
+import {removeLeadIn} from './parsing/removeLeadIn';
 import {ScanContext, scanQuestion} from './parsing/scanQuestion';
 import {formatModelText} from './parsing/tokens';
 import {loadVocabulary} from './parsing/vocabulary';
@@ -69,7 +70,7 @@ export async function askAssistant(
     return describeRefusal({reason: 'tooLong'});
   }
   const context = await database.read(loadScanContext);
-  const tokens = scanQuestion(question, context);
+  const tokens = removeLeadIn(scanQuestion(question, context));
   // Without the model, a question that fits only one intent is still answered.
   const scores = await localModel.recogniseIntent(formatModelText(tokens)).catch(() => []);
   try {

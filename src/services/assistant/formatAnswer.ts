@@ -63,10 +63,20 @@ export function formatFigureDetail(
   return details.join(' · ');
 }
 
+/** Returns -1 for a figure that states money out as a positive amount, and otherwise 1. */
+function getMoneyInSign({source}: Figure): number {
+  if (source.kind === 'postings') {
+    // Money in is a debit of its account, and a credit in every other ledger.
+    return source.filter.ledgers?.includes('account') ? source.sign : -source.sign;
+  }
+  const [operand] = 'operands' in source && source.kind !== 'percentage' ? source.operands : [];
+  return operand ? getMoneyInSign(operand) : 1;
+}
+
 export interface ReplySummary {
   status: Reply['status'];
   text: string;
-  /** Each value is the number as the answer states it, so spending is positive and a loss negative. */
+  /** Money in is positive and money out negative, although a sentence states spending unsigned. */
   figures: {label: string; value: number}[];
 }
 
@@ -80,7 +90,8 @@ export function summariseReply(reply: Reply, formatter: Formatter): ReplySummary
       text: [text, ...notes].map(parts => formatText(parts, formatter)).join(' '),
       figures: listCitedFigures(reply.answer).map(figure => ({
         label: `${figure.label} (${formatFigureDetail(figure, formatter)})`,
-        value: figure.value,
+        // Adding 0 turns -0 into 0.
+        value: getMoneyInSign(figure) * figure.value + 0,
       })),
     };
   }

@@ -161,9 +161,13 @@ export async function answerTax(context: AnswerContext): Promise<Answer> {
   const collected = await sumMeasure('taxCollected');
   const paid = await sumMeasure('taxPaid');
   const payments = scope.measure === 'taxCollected' ? [] : await listTaxPayments(context, scope);
+  const paymentPhrases = payments.map(payment => compose`${payment} in ${citeName(payment.label)}`);
+  if (scope.measure === 'taxPaid' && paid.value === 0 && payments.length > 0) {
+    const text = compose`You paid ${joinPhrases(paymentPhrases)} ${citePeriod(scope.range)}.`;
+    return {text, figures: payments, notes: []};
+  }
   const sides =
     scope.measure === 'taxNet' ? compose`: ${collected} on sales less ${paid} on purchases` : [];
-  const paymentPhrases = payments.map(payment => compose`${payment} in ${citeName(payment.label)}`);
   const paymentsText =
     payments.length > 0 ? compose` Separately, you paid ${joinPhrases(paymentPhrases)}.` : [];
   const otherReadings = await listOtherReadings(context, total, range =>

@@ -10,16 +10,16 @@ export const CATEGORY_KEYS_BY_SYNONYM = indexPhrases<CategoryKey>({
   stock: `stock, material(|s), (raw|building) materials, inventory, parts, goods, cost of (sales|goods|goods sold), cogs, merchandise, supplies,
     ingredients, materials and stock, stock (purchases|supplies)`,
   contractors:
-    'subcontract(or|ors|ing), sub contractor(|s), subbie(|s), freelance(|r|rs), contract (labour|labor|work), outsourcing',
+    'labo(r|ur), subcontract(or|ors|ing), sub contractor(|s), subbie(|s), freelance(|r|rs), contract (labour|labor|work), outsourcing',
   advertising:
     '(|online) (ads|adverts|advertising|marketing), ad, advert, advertisement(|s), promotion(|s), promo, publicity, advertising and marketing, marketing and advertising',
   bankFees:
     '(bank|banking|account|card|transaction|overdraft) (charge|charges|fee|fees), banking, fees',
   equipment:
-    'tool(|s), kit, gear, machine(|s|ry), hardware, computer(|s), laptop(|s), tools and equipment',
+    'tool(|s), kit, gear, machine(|s|ry), hardware, computer(|s), laptop(|s), camera(|s), tools and equipment',
   insurance:
     '(|insurance) premium(|s), (business|liability|public liability) insurance, insuring, insurance (cover|policy|policies)',
-  meals: `food, lunch(|es), dinner(|s), breakfast(|s), coffee(|s), restaurant(|s), eating (|out), dining (|out), meals out, snack(|s), takeaway(|s), subsistence,
+  meals: `food, lunch(|es), dinner(|s), breakfast(|s), coffee(|s), restaurant(|s), eating out, dining (|out), meals out, snack(|s), takeaway(|s), subsistence,
     food and drink(|s), drinks, refreshments, (meals and|client|) (entertainment|entertaining)`,
   office:
     'stationery, stationary, office (supplies|stationery|stuff), printing, printer ink, supplies',
@@ -29,10 +29,10 @@ export const CATEGORY_KEYS_BY_SYNONYM = indexPhrases<CategoryKey>({
     'postage, post, shipping, courier(|s), deliver(y|ies), stamps, parcel(|s), freight, mail(|ing), postal, shipping and postage, (post|postage) and (packing|packaging)',
   professionalFees: `accountan(t|ts|cy), accounting, bookkeep(er|ing), lawyer(|s), solicitor(|s), attorney(|s), legal, professional services,
     (legal|accountant|accountancy|accounting|legal and accounting) fees, fees`,
-  rent: '(office|workshop|shop|unit|studio|premises) (rent|rental), rent(al|ing), lease, landlord, premises',
+  rent: '(office|workshop|shop|unit|studio|premises) (rent|rental), rent(al|ing), (yard|storage|warehouse) (rent|rental), coworking, co working, lease, landlord, premises',
   repairs: 'maintenance, repair(|ing), repairs and maintenance, fix(es|ing), upkeep',
   software:
-    'app(|s), saas, software (subscription|subscriptions|licences|licenses|tools), hosting, cloud services',
+    'app(|s), saas, software (subs|subscription|subscriptions|licences|licenses|tools), hosting, cloud services',
   taxesAndLicences:
     'licen(ce|ces|se|ses|sing), permit(|s), business rates, taxes and licenses, on tax(|es)',
   training:
@@ -42,16 +42,16 @@ export const CATEGORY_KEYS_BY_SYNONYM = indexPhrases<CategoryKey>({
   utilities: `electric(|ity), energy, power, water, heating, gas and (electric|electricity), (electric|electricity) and (gas|water), utility, leccy`,
   vehicle: `van(|s), car(|s), truck(|s), fuel(|ling|ing), petrol, diesel, gasoline, motor(|ing), auto, mileage, parking, tyres, tires, (fill|filling|filled) up, motor vehicle(|s)`,
   wages:
-    'payroll, salar(y|ies), staff(|ing), employee(|s), staff (wages|pay|salaries), wages and salaries, my team',
+    'payroll, labo(r|ur), salar(y|ies), staff(|ing), employee(|s), staff (wages|pay|salaries), wages and salaries, my team',
   transfer: 'transferred',
   taxPayments: '(vat|gst|sales tax) payment(|s), on tax(|es)',
   loans: 'loan (repayment|repayments|payments), borrowing(|s)',
   contributions: `contribut(e|ed|ion|ions), (put|i paid|i pay|invested|invest|injected) (in|into) (the|my|our) (business|company), (i|we) (put|have put) in, capital (|introduced),
     (my|our) own money`,
-  drawings: `drawing(|s), draw(|s|n), drew, owner (draw|draws|pay|withdrawals), (pay|paid|paying) (myself|ourselves), ${OWNER_TAKES} (|money|cash) out,
+  drawings: `drawing(|s), (|owner) distributions, (wages|salary|pay) (for|to) (myself|ourselves), my own (wages|salary), draw(|s|n), drew, owner (draw|draws|pay|withdrawals), (pay|paid|paying) (myself|ourselves), ${OWNER_TAKES} (|money|cash) out,
     ${OWNER_TAKES} (|money|cash) (out of|from) (the|my|our) (business|company), ${OWNER_TAKES} (|out) for (myself|ourselves), withdr(aw|awn|ew), personal (withdrawals|drawings|use),
     (pay|paid) (|to) (|the) owner, (take|took|taken) home, (i|we) (|have) ${OWNER_TAKES} (|money|cash) out, myself, ourselves, (transfer|transferred|move|moved) to (myself|ourselves), my (own pay|take)`,
-  incomeTax: 'corporation tax, self assessment, on tax(|es)',
+  incomeTax: 'corporation tax, estimated (tax|taxes), self assessment, on tax(|es)',
 });
 
 /** Returns what "gas" means: fuel in North America, and the heating bill elsewhere. */

@@ -69,8 +69,11 @@ const RULES: Record<QueryIntent, IntentRule> = {
     usedCues: ['average', 'tax', 'byMonth', ...UNITS],
   },
   count: {
-    isSupported: ({has, measure, isOneSided, isGeneral}) =>
-      has('count') && (isOneSided || measure === null) && (has('entry') || !isGeneral),
+    isSupported: ({has, measure, isOneSided, topics}) =>
+      has('count') &&
+      (isOneSided || measure === null) &&
+      // "How many employees" does not ask for the number of entries in Wages.
+      (has('entry') || topics.some(({party}) => party || has('pay'))),
     usedCues: ['count'],
   },
   trend: {

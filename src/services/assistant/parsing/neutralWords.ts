@@ -31,7 +31,7 @@ export const NEUTRAL_WORDS = createWordSet(`
   issue issued raise raised sent send visited shopped shopping
   hold holding held closing final good bad high low turn turned aware worry attention
   ballpark rough estimate gist sense crunch dig grab pull tot reckon guess suppose anyway btw asap fast
-  greetings morning appreciate grateful telling showing giving keeping cumulative aggregate accumulated
+  greetings appreciate grateful telling showing giving keeping cumulative aggregate accumulated
   sums lump spanning covering concerning relating attributed
   belongs belong associated linked marked classed classified labelled tagged filed counted according
   ultimately honestly seriously literally essentially effectively specifically
@@ -41,26 +41,37 @@ export const NEUTRAL_WORDS = createWordSet(`
   activity activities become became becoming
   entered shows shown listed lists gives told finding seeing seen knowing asked
   checked calculated calculating summed tallied works worked working handle handled involved
-  involving  runs sits sit sat lies reach reached hit achieve achieved amassed
+  involving runs sits sit sat lies reach reached hit achieve achieved amassed
   accumulate tracked track keen eager hoping hope tried wish unsure forget forgot
   bother trouble great cool nice fine awesome lovely brilliant rather quite fairly pretty bit
   various specific relevant key important notable significant
   answer updated live straight plain english
+  yo howdy heya dear buddy pal folks lol ugh oops wow yikes huh eh erm er uh yep yup ah fyi tbh
+  gimme lemme wanna gotta lookin doin goin ya ur thank ty tia need needs needed feel feels felt
+  honest speaking frankly truly obviously apparently probably hopefully ideally urgently finally
+  totally completely entirely collectively approximate somehow somewhere anywhere kinda sorta
+  ton tons loads heaps lots fortune earth heck hell bloody damn flipping blooming
+  verify clarify determine establish learn hear read print spit
+  dumb silly stupid daft basic random another
+  crop cropped pop popped tab tabs lowkey anyways meanwhile
 `);
 
 /** The neutral words that can follow "on", "at" and the like without naming what was bought. */
 export const GENERIC_OBJECTS = createWordSet(`
   me us you everything anything something stuff total business company money what which how in on for at
   from during over so overall altogether please now currently right exactly roughly this these whole
-  entire period account accounts bank figure figures number amount report each every out if to thanks
-  and again generally do did is was i we records people everyone anyone of - net gross
+  entire period account accounts figure figures number amount report each every out if to thanks
+  and again generally do did is was i we records people everyone anyone of - net gross earth
+  honestly actually really basically approximately then here
 `);
 
 export const DETERMINERS = createWordSet('a an the my our your their its his her all any some');
 
 /** The everyday names of a currency. Those of another currency would ask for a conversion. */
 export const CURRENCY_WORDS: Record<string, string[]> = {
-  GBP: ['pounds', 'quid', 'sterling'],
-  EUR: ['euros'],
-  ...Object.fromEntries(['USD', 'CAD', 'AUD', 'NZD'].map(code => [code, ['dollars', 'bucks']])),
+  GBP: ['pounds', 'quid', 'sterling', '£'],
+  EUR: ['euros', '€'],
+  ...Object.fromEntries(
+    ['USD', 'CAD', 'AUD', 'NZD'].map(code => [code, ['dollars', 'bucks', '$']]),
+  ),
 };

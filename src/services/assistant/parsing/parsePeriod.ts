@@ -1,9 +1,9 @@
-import {DateRange, addDays, addMonths} from '../../../utils/dates';
+import {DateRange, addDays, addMonths, getMonthRange} from '../../../utils/dates';
 import type {Period} from '../query';
-import {UNIT_MONTHS, getCurrentRange} from './relativeRanges';
+import {UNIT_MONTHS, getCurrentRange, isClosedRange} from './relativeRanges';
 import {COUNT_PATTERN, parseCount} from './words';
 import type {Calendar, PeriodTerm} from './calendar';
-import {DAY, matchPeriodTerm} from './periodTerms';
+import {DAY, MONTH, matchPeriodTerm} from './periodTerms';
 
 /** A period as a question words it. */
 export type PeriodMention =
@@ -34,6 +34,9 @@ const ENDING = new RegExp(
   `^(?:the )?(?:(${COUNT_PATTERN}) )?(?:financial |fiscal |tax )?(month|quarter|year)s? (?:ending|ended|to(?! (?:date|last|this|the)))(?: on| in)? `,
 );
 const FIRST_MONTHS = new RegExp(`^(?:the )?first (${COUNT_PATTERN}) months of `);
+const MONTH_PART = /^(?:the )?(first|1st|second|2nd|last|final) (week|half) (?:of|in) /;
+const SHORT_YEAR = new RegExp(`\\b${MONTH} (\\d\\d)(?= |$)(?! 20\\d\\d)`, 'g');
+const MONTH_FIRST_DAY = new RegExp(`\\b${MONTH} ${DAY}(?= |$)`);
 const DAY_SPAN = new RegExp(
   `^(?:between |from )?(?:the )?${DAY}(?:-| (?:to|and|-|until) )(?=(?:the )?\\d{1,2}\\D)`,
 );
@@ -49,10 +52,19 @@ const OPENINGS: [RegExp, (range: DateRange, today: string) => PeriodMention][] =
     }),
   ],
   [/^(?:after|since the end of) /, ({to}, today) => createRange({from: addDays(to, 1), to: today})],
+  [
+    /^(?:the )?week (?:commencing|beginning|starting|of) /,
+    ({from}) => createRange({from, to: addDays(from, 6)}),
+  ],
   [/^(?:before|prior to) /, ({from}) => createRange({to: addDays(from, -1)})],
   [/^(?:until|till|up to|up until) (?:the end of )?/, ({to}) => createRange({to})],
   [
     /^(?:(?:as )?(?:at|of|by) )?(?:the )?(?:end|close) (?:of )?|^as (?:at|of|on) (?!today)/,
+    ({to}) => ({kind: 'instant', period: {range: {to}}}),
+  ],
+  // "Through May" has no agreed start, so only a balance can use it.
+  [
+    new RegExp(`^(?:through|thru) (?=${MONTH}\\b)`),
     ({to}) => ({kind: 'instant', period: {range: {to}}}),
   ],
   [
@@ -132,7 +144,8 @@ function matchSpan(text: string, calendar: Calendar): Match | null {
   const {from} = earlierStart.term.range;
   const mention: PeriodMention =
     isPair || from > to ? {kind: 'pair', ends} : {kind: 'range', period: {range: {from, to}}, ends};
-  return {mention, rest: end.rest};
+  // "The January to March quarter"
+  return {mention, rest: end.rest.replace(/^quarter\b ?/, '')};
 }
 
 /** Matches "the quarter ending December" and "the three months to February". */
@@ -159,6 +172,26 @@ function matchFirstMonths(text: string, calendar: Calendar): Match | null {
   return {mention: createRange({from, to}), rest: year.rest};
 }
 
+/** Matches "the first week of May" and "the second half of last month". */
+function matchMonthPart(text: string, calendar: Calendar): Match | null {
+  const [opening = '', ordinal = '', part] = MONTH_PART.exec(text) ?? [];
+  const month = opening === '' ? null : matchPeriodTerm(text.slice(opening.length), calendar);
+  if (!month || month.term.range.to !== getMonthRange(month.term.range.from).to) {
+    return null;
+  }
+  const {from, to} = getMonthRange(month.term.range.from);
+  const dayCount = part === 'week' ? 7 : 15;
+  const firstPart = {from, to: addDays(from, dayCount - 1)};
+  const secondFrom = addDays(from, dayCount);
+  const secondPart = {from: secondFrom, to: part === 'week' ? addDays(secondFrom, 6) : to};
+  const lastPart = part === 'week' ? {from: addDays(to, -6), to} : secondPart;
+  const laterPart = /second|2nd/.test(ordinal) ? secondPart : lastPart;
+  return {
+    mention: createRange(/first|1st/.test(ordinal) ? firstPart : laterPart),
+    rest: month.rest,
+  };
+}
+
 function matchOpenedTerm(text: string, calendar: Calendar): Match | null {
   for (const [pattern, createMention] of OPENINGS) {
     const opening = pattern.exec(text);
@@ -179,20 +212,49 @@ function matchSingleTerm(text: string, calendar: Calendar): Match | null {
   return match && {mention: {kind: 'range', period: convertToPeriod(match.term)}, rest: match.rest};
 }
 
+function matchPeriod(text: string, calendar: Calendar): Match | null {
+  return (
+    matchFixedPhrase(text) ??
+    matchEndingPeriod(text, calendar) ??
+    matchFirstMonths(text, calendar) ??
+    matchMonthPart(text, calendar) ??
+    matchDaySpan(text, calendar) ??
+    matchSpan(text, calendar) ??
+    matchOpenedTerm(text, calendar) ??
+    matchSingleTerm(text, calendar)
+  );
+}
+
+/** Turns "Mar 27" into "Mar 2027" when that is this year or last, and no day follows a month. */
+function expandShortYears(text: string, {today}: Calendar): string {
+  const expandedText = text.replace(SHORT_YEAR, (typed, month, digits) => {
+    const yearsAgo = Number(today.slice(2, 4)) - Number(digits);
+    return yearsAgo === 0 || yearsAgo === 1 ? `${month} 20${digits}` : typed;
+  });
+  return MONTH_FIRST_DAY.test(expandedText) || text.startsWith('on ') ? text : expandedText;
+}
+
+/** "Mar 27" is a day in the United States and a month elsewhere. The other is its alternative. */
+function matchUsualReading(text: string, calendar: Calendar): Match | null {
+  const expandedText = expandShortYears(text, calendar);
+  const asDay = matchPeriod(text, calendar);
+  const asMonth = expandedText === text ? null : matchPeriod(expandedText, calendar);
+  const [usual, other] = calendar.country === 'US' ? [asDay, asMonth] : [asMonth, asDay];
+  if (usual?.mention.kind !== 'range' || other?.mention.kind !== 'range') {
+    return usual ?? other;
+  }
+  const {range, alternatives = []} = usual.mention.period;
+  const otherRanges = [other.mention.period.range].filter(isClosedRange);
+  const period = {range, alternatives: [...alternatives, ...otherRanges]};
+  return {...usual, mention: {...usual.mention, period}};
+}
+
 /** Returns the period with which `keys` start, and the number of words that it takes. */
 export function parsePeriod(
   keys: string[],
   calendar: Calendar,
 ): {mention: PeriodMention; wordCount: number} | null {
-  const text = keys.join(' ');
-  const match =
-    matchFixedPhrase(text) ??
-    matchEndingPeriod(text, calendar) ??
-    matchFirstMonths(text, calendar) ??
-    matchDaySpan(text, calendar) ??
-    matchSpan(text, calendar) ??
-    matchOpenedTerm(text, calendar) ??
-    matchSingleTerm(text, calendar);
+  const match = matchUsualReading(keys.join(' '), calendar);
   const restCount = match?.rest ? match.rest.split(' ').length : 0;
   return match && {mention: match.mention, wordCount: keys.length - restCount};
 }

@@ -20,10 +20,13 @@ export interface ParsedQuestion extends Evidence, Omit<ResolvedNames, 'topics'> 
 }
 
 const MAX_LIMIT = 20;
-const INSTRUCTION = new RegExp(
-  `^(please )?(pay|invoice|bill|charge|buy|send) ${PLACEHOLDERS.party}`,
-);
-const DEFINITION_REQUEST = /^what is (profit|vat|turnover|revenue|income|tax|margin)$/;
+/** Whole questions that are declined although each of their words is understood. */
+const REFUSED_FORMS: [RegExp, 'edit' | 'help' | 'advice'][] = [
+  [new RegExp(`^(please )?(pay|invoice|bill|charge|buy|send) ${PLACEHOLDERS.party}`), 'edit'],
+  [/^what is (profit|vat|turnover|revenue|income|tax|margin)$/, 'help'],
+  [new RegExp(`^who (is|are) (my|our) ${PLACEHOLDERS.party}$`), 'help'],
+  [/^(is|are) .* (good|bad|ok|okay|alright|fine)$/, 'advice'],
+];
 
 function assertUnderstood(tokens: Token[]): void {
   const cues = collectCues(tokens);
@@ -53,8 +56,9 @@ function assertUnderstood(tokens: Token[]): void {
   const keys = tokens
     .map(token => (token.kind === 'name' ? PLACEHOLDERS.party : token.key))
     .join(' ');
-  if (INSTRUCTION.test(keys) || DEFINITION_REQUEST.test(keys)) {
-    throw new DeclinedError({reason: INSTRUCTION.test(keys) ? 'edit' : 'help'});
+  const refusedForm = REFUSED_FORMS.find(([pattern]) => pattern.test(keys));
+  if (refusedForm) {
+    throw new DeclinedError({reason: refusedForm[1]});
   }
 }
 
@@ -67,7 +71,8 @@ function findLimit(tokens: Token[]): number | null {
       const [previous, next] = [tokens[index - 1], tokens[index + 1]];
       const isLimit =
         hasCue(previous, ...orderCues) ||
-        hasCue(next, ...orderCues, 'categoryGroup', 'payeeGroup', 'customerGroup');
+        hasCue(next, ...orderCues, 'categoryGroup', 'payeeGroup', 'customerGroup') ||
+        /^(what|which)$/.test(previous?.key ?? '');
       if (!isLimit || limit !== null || token.value < 1 || token.value > MAX_LIMIT) {
         const text = `${previous?.text ?? ''} ${token.text}`.trim();
         throw new DeclinedError({reason: 'unsupportedWords', text});
@@ -152,6 +157,11 @@ export async function parseQuestion(
   const {topics: allTopics, accountIds, readings} = await resolveNames(session, tokens, context);
   const excludedTopics = allTopics.filter(topic => topic.isExcluded);
   const namedTopics = allTopics.filter(topic => !topic.isExcluded);
+  const isAboutCustomers =
+    cues.has('who') || cues.has('customerGroup') || namedTopics.some(({party}) => party);
+  if (cues.has('upToDate') && isAboutCustomers) {
+    cues.add('owed');
+  }
   const topics = applyImpliedCategory(reference, cues, namedTopics, periodCount);
   const measure = resolveMeasure(tokens, cues, topics);
   assertSupportedScope(measure, cues, topics, excludedTopics);

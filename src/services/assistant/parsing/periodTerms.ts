@@ -2,6 +2,7 @@
 import {
   DateRange,
   IsoDate,
+  addDays,
   addMonths,
   createIsoDate,
   getFiscalYearRange,
@@ -29,13 +30,15 @@ export const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
     ' ',
   );
-const MONTH = `(${MONTH_NAMES.map(name => `${name}|${name.slice(0, 3)}`).join('|')}|sept)`;
+export const MONTH = `(${MONTH_NAMES.map(name => `${name}|${name.slice(0, 3)}`).join('|')}|sept)`;
 export const DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
 /** Round amounts such as 2000 are not years. */
 const YEAR = '20[1-9]\\d';
 const FISCAL = '(?:financial|fiscal|tax|accounting|business|trading)';
 const OF_YEAR = `(?: (?:of |in )?(${YEAR}|(?:this|last|the) (?:${FISCAL} |calendar )?year))?`;
 const UNIT = `(day|week|fortnight|month|(?:${FISCAL} |vat |calendar )?(?:quarter|qtr|year|yr)|calendar month|fy)`;
+const WEEKDAY_NAMES = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
+const WEEKDAY = `(?:${WEEKDAY_NAMES.join('|')})`;
 const ORDINALS = ['first|1st', 'second|2nd', 'third|3rd', 'fourth|4th'];
 
 /** Resolves a term in the year that `yearText` names, or else in the latest possible year. */
@@ -99,9 +102,25 @@ function parseYear(digits = ''): number {
   return Number(digits) + (digits.length === 2 ? 2000 : 0);
 }
 
-function resolveNumericDate([first, second, year]: Groups, {country}: Calendar): PeriodTerm | null {
-  const [day, month] = country === 'US' ? [second, first] : [first, second];
-  return createDayTerm(createIsoDate(parseYear(year), Number(month), Number(day)));
+function resolveNumericDate([first, second, year]: Groups, calendar: Calendar): PeriodTerm | null {
+  const [day, month] = calendar.country === 'US' ? [second, first] : [first, second];
+  return resolveInYear(year && String(parseYear(year)), calendar, fullYear =>
+    createDayTerm(createIsoDate(fullYear, Number(month), Number(day))),
+  );
+}
+
+/** Resolves the latest such weekday. "Last" excludes today. */
+function resolveWeekday([last, name = '']: Groups, {today}: Calendar): PeriodTerm | null {
+  const daysAgo = (new Date(today).getUTCDay() - WEEKDAY_NAMES.indexOf(name) + 7) % 7;
+  return createDayTerm(addDays(today, last && daysAgo === 0 ? -7 : -daysAgo));
+}
+
+/** Resolves the latest such day of a month. */
+function resolveDayOfMonth([day = '']: Groups, {today}: Calendar): PeriodTerm | null {
+  const date = Number(day) <= Number(today.slice(8)) ? today : addMonths(today, -1);
+  return createDayTerm(
+    createIsoDate(Number(date.slice(0, 4)), Number(date.slice(5, 7)), Number(day)),
+  );
 }
 
 function resolveToDate([unit = '']: Groups, calendar: Calendar): PeriodTerm | null {
@@ -167,9 +186,9 @@ const TERM_RULES: TermRule[] = [
         latestStart: getPreviousRange(getMonthRange(calendar.today)).to,
       }),
   ],
-  [`(?:the )?${DAY} (?:of )?${MONTH}${OF_YEAR}`, resolveDay],
+  [`(?:${WEEKDAY} )?(?:the )?${DAY} (?:of )?${MONTH}${OF_YEAR}`, resolveDay],
   [
-    `${MONTH} (?:the )?${DAY}${OF_YEAR}`,
+    `(?:on )?(?:${WEEKDAY} )?${MONTH} (?:the )?${DAY}${OF_YEAR}`,
     ([month, day, year], calendar) => resolveDay([day, month, year], calendar),
   ],
   [
@@ -177,6 +196,16 @@ const TERM_RULES: TermRule[] = [
     ([year, month, day]) => createDayTerm(createIsoDate(Number(year), Number(month), Number(day))),
   ],
   ['(\\d{1,2})[-/.](\\d{1,2})[-/.](\\d{4}|\\d\\d)', resolveNumericDate],
+  ['(\\d{1,2})/(\\d{1,2})', resolveNumericDate],
+  [
+    `(0?[1-9]|1[0-2])/(${YEAR})`,
+    ([month, year], calendar) => resolveMonth([MONTH_NAMES[Number(month) - 1], year], calendar),
+  ],
+  [`(last )?(${WEEKDAY})`, resolveWeekday],
+  [
+    'the (\\d{1,2})(?:st|nd|rd|th)(?! (?:biggest|largest|highest|most|best|week))',
+    resolveDayOfMonth,
+  ],
   [`(${YEAR})-(0[1-9]|1[0-2])`, ([year, month]) => ({range: getMonthRange(`${year}-${month}-01`)})],
   [
     `(?:the )?(?:calendar )?(?:year )?(${YEAR})(?: calendar year)?`,
@@ -210,7 +239,7 @@ const TERM_RULES: TermRule[] = [
     ([number, year], calendar) => resolveYearPart(Number(number) - 1, 6, year, calendar),
   ],
   [
-    `(?:the )?(${ORDINALS.join('|')}) (quarter|half)${OF_YEAR}`,
+    `(?:the )?(${ORDINALS.join('|')}) (quarter|qtr|half)${OF_YEAR}`,
     ([ordinal = '', part, year], calendar) => {
       const index = ORDINALS.findIndex(names => names.includes(ordinal));
       return resolveYearPart(index, part === 'half' ? 6 : 3, year, calendar);

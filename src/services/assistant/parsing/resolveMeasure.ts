@@ -58,6 +58,15 @@ function resolveVerb(tokens: Token[], usualSide: Side | undefined): Measure | nu
     const side = usualSide ?? (hasCue(verb, 'invoice') ? 'income' : 'spending');
     return side === 'income' || (actor?.kind === 'neutral' && !usualSide) ? 'invoiced' : 'spending';
   }
+  // In "what did Brook spend", the money is Brook's.
+  const isSpentByParty =
+    verb.key.startsWith('spen') &&
+    actor?.kind === 'name' &&
+    actor.names[0]?.kind === 'party' &&
+    /^(did|does|has)$/.test(tokens[verbIndex - 2]?.key ?? '');
+  if (isSpentByParty) {
+    return 'income';
+  }
   const preposition =
     tokens[verbIndex + 2]?.kind === 'name' ? tokens[verbIndex + 1]?.key : undefined;
   if (isOwnAction || preposition === 'to') {
@@ -68,7 +77,8 @@ function resolveVerb(tokens: Token[], usualSide: Side | undefined): Measure | nu
 
 function resolveSide(tokens: Token[], cues: Set<Cue>, topics: Topic[]): Measure | null {
   const [topic] = topics;
-  const groupSide = cues.has('customerGroup') ? 'income' : undefined;
+  const supplierSide = cues.has('payeeGroup') ? 'spending' : undefined;
+  const groupSide = cues.has('customerGroup') ? 'income' : supplierSide;
   const usualSide = topic ? getUsualSide(topic) : groupSide;
   if (cues.has('spending') || cues.has('income') || cues.has('collect')) {
     const isInvoiced = cues.has('invoice') && cues.has('sales');
@@ -84,7 +94,7 @@ function resolveSide(tokens: Token[], cues: Set<Cue>, topics: Topic[]): Measure 
   if (cues.has('moneyIn') && !tokens.some(token => token.kind === 'name')) {
     return 'income';
   }
-  return cues.has('payeeGroup') || cues.has('categoryGroup') ? 'spending' : null;
+  return cues.has('categoryGroup') ? 'spending' : null;
 }
 
 /** Returns null when nothing in the question says. Throws when its parts contradict each other. */

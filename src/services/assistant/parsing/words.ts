@@ -7,7 +7,8 @@ export interface Word {
   text: string;
 }
 
-const CONTRACTIONS: [RegExp, string][] = [
+/** Contractions, abbreviations and punctuation, each with its standard form. */
+const REWRITES: [RegExp, string][] = [
   [/\bcan'?t\b/gi, 'can not'],
   [/\bwon't\b/gi, 'will not'],
   [/\b(has|have|had|is|are|was|were|do|does|did|should|would|could)n'?t\b/gi, '$1 not'],
@@ -19,12 +20,24 @@ const CONTRACTIONS: [RegExp, string][] = [
   [/'d\b/gi, ' would'],
   [/'ll\b/gi, ' will'],
   [/'s\b/gi, ''],
+  [/\b(wat|wot|wht)\b/gi, 'what'],
+  [/\bhw\b/gi, 'how'],
+  [/\b(mth|mnth)(s?)\b/gi, 'month$2'],
+  [/\bwk(s?)\b/gi, 'week$1'],
+  [/\bw\/c\b/gi, 'week commencing'],
+  [/\btl;?dr\b/gi, 'summary'],
+  [/\ba\/r\b/gi, 'receivables'],
+  // A time of day is a greeting only at the start.
+  [/^(morning|afternoon|evening)\b/i, 'hello'],
+  // "But" joins two clauses here, and excludes nothing.
+  [/\bbut(?= (i|we|can|could|would|do|did|how|what|who|which|where|why)\b)/gi, ''],
   [/\bthe first of\b/gi, 'the 1st of'],
   [/ '(\d\d)\b/g, ' 20$1'],
   [/(#|\bno\.? ?|\bnumber )1\b/gi, 'top'],
   [/\s[&+]\s/g, ' and '],
   // A hyphen joins the words of "year-to-date", but means "to" in "Oct-Dec".
   [/([a-z])-(?!(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))(?=[a-z])/gi, '$1 '],
+  [/(\d\/\d+)-(?=\d+\/)/g, '$1 - '],
   [/(\w)\s*[–—]\s*(\w)/g, '$1 - $2'],
 ];
 /** A date or number with its separators, a word, a hyphen, or a symbol that changes the meaning. */
@@ -33,7 +46,7 @@ const NUMERIC = /^[\d/.,-]+$/;
 
 /** Splits `text` into words, with contractions expanded and possessives removed. */
 export function splitWords(text: string): Word[] {
-  const expandedText = CONTRACTIONS.reduce(
+  const expandedText = REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.normalize().replace(/[’‘`]/g, "'"),
   );
