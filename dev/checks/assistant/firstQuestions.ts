@@ -217,7 +217,7 @@ export const FIRST_QUESTIONS: Case[] = [
   ['What did I spend on tolls last month?', null],
   ['How much did I spend over Easter?', null],
   ['What did I spend last summer?', null],
-  ['Spending in the last week of February', null],
+  ['Spending in the last week of February', sumSpent(['2027-02-22', '2027-02-28'])],
   ['Payments over £100 in February', null],
   ['Largest payments under 50', null],
   ['How much did I spend on weekends?', null],

@@ -163,6 +163,7 @@ describe('a question that is not understood', () => {
     ['Profit after tax', '“after tax”'],
     ['Spending in January and this year', 'the period'],
     ['Should I register for VAT?', 'advice'],
+    ['Can I reclaim VAT on my van?', 'advice'],
     ['Delete the rent payment', 'never change'],
     ['rent '.repeat(100), 'too long'],
   ])('"%.40s" is declined with %s', async (question, expectedText) => {

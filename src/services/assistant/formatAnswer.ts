@@ -10,7 +10,7 @@ export function formatFigureValue({source, value}: Figure, formatter: Formatter)
   return source.kind === 'percentage' ? `${value}%` : formatter.formatMoney(value);
 }
 
-export function formatRange({from, to}: Partial<DateRange>, formatter: Formatter): string {
+function formatRange({from, to}: Partial<DateRange>, formatter: Formatter): string {
   if (from !== undefined && to !== undefined) {
     return formatter.formatDateRange({from, to});
   }

@@ -115,7 +115,7 @@ const SHAPE_PHRASES = {
   breakdown: `breakdown, (break|broken|breaking) (|it|that|this|them) down, break, itemi(se|ze|sed|zed), split, explain, (make|makes|made|making) up, makeup, consist(|s|ed), composed, composition,
     comprise(|s|d), (included|includes), (go|goes|went) into, calculated, worked out, arrive(|d) at, detail(|s|ed), (come|comes|came|coming) from, made of, (walk|talk|take) me through, (is|was|lies) behind the, distribut(ed|ion), divided, allocated, components,
     (by|per|each|every) (category|type|supplier|merchant|vendor|payee|customer|client)`,
-  balance: `balance(|s), (|where) (do|did) (i|we) stand (cash|money) wise, at (|the) bank, in (|my|our) checking, (is|does) (the|my|our) (bank|account) look(|ing), in (the|my|our) (bank|account|accounts|bank account|bank accounts), (cash|money|funds) (do|have|did) (i|we) (have|got), cash, funds,
+  balance: `balance(|s), (|where) (do|did) (i|we) stand (cash|money) wise, at (|the) bank, in (|the|my|our) (checking|current account), (is|does) (the|my|our) (bank|account) look(|ing), in (the|my|our) (bank|account|accounts|bank account|bank accounts), (cash|money|funds) (do|have|did) (i|we) (have|got), cash, funds,
     on hand, available, to (play|work) with, in the (kitty|pot|coffers), liquidity, solvent, overdrawn, overdraft, sitting, (is|was) left in`,
   owed: `owe(|s|d), open balance(|s), ar, owing, outstanding, unpaid, receivable(|s), accounts receivable, debtor(|s), aged, ageing, aging, unsettled, uncollected, open invoice(|s),
     (not|never) (|yet|been|yet been) (paid|settled) (|me|us), (yet|still|left|needs|need|has|have) to (pay|be paid|come in|collect|settle) (|me|us),
@@ -165,7 +165,7 @@ const NEUTRAL_PHRASES = `(add|adds|added|adding|tot|total|pull|bring|look|tally|
   ball park, off the top, if you (can|could), (do|would) you mind, (crunch|run) the numbers, in (round|rough) (numbers|figures), (sum|grand) total, all together, and (all|everything),
   (worked|works) out (at|to), to hand, on (file|record), (filed|listed|logged|recorded|booked|categorised|categorized) (as|under), the whole lot, (i|we) should (know|be aware) (|about|of), thus far, (fall|falls|fell) (under|into), (wind|wound) up,
   a (sec|second|minute), real quick, for the record, (first|one more) (question|thing), give or take, or so, if (any|anything),
-  (hang|hold) on, wait a (sec|second|minute), before i forget, while (you|we) are at it, (|no) i meant, never mind, excuse me, one (more|last|other) thing,
+  (hang|hold) on, wait a (sec|second|minute), before i forget, while (you|we) are at it, (|no) i meant, never mind, (sorry|apologies) if this is (obvious|silly|a silly question), the deal with, excuse me, one (more|last|other) thing,
   (worried|concerned|nervous|confused) about, (sorry|apologies) for asking, if (it is|that is) (ok|okay|alright), if you do not mind, (thanks|thank you) in advance, moving on,
   next question, last question, on that note, speaking of, as a matter of (fact|interest), to be (honest|clear|sure), off hand, long story short,
   (can|do) not (remember|recall), not sure, no idea, double check, (head|mind) (round|around), keep (it|them) (short|simple|brief), when you (can|get a chance|have a moment)`;

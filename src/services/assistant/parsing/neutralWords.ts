@@ -52,7 +52,7 @@ export const NEUTRAL_WORDS = createWordSet(`
   totally completely entirely collectively approximate somehow somewhere anywhere kinda sorta
   ton tons loads heaps lots fortune earth heck hell bloody damn flipping blooming
   verify clarify determine establish learn hear read print spit
-  dumb silly stupid daft basic random another
+  apologies dough dosh dumb silly stupid daft basic random another
   crop cropped pop popped tab tabs lowkey anyways meanwhile
 `);
 

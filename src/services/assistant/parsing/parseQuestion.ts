@@ -25,6 +25,7 @@ const REFUSED_FORMS: [RegExp, 'edit' | 'help' | 'advice'][] = [
   [new RegExp(`^(please )?(pay|invoice|bill|charge|buy|send) ${PLACEHOLDERS.party}`), 'edit'],
   [/^what is (profit|vat|turnover|revenue|income|tax|margin)$/, 'help'],
   [new RegExp(`^who (is|are) (my|our) ${PLACEHOLDERS.party}$`), 'help'],
+  [/^(can|could|may) (i|we) (reclaim|recover|get back)/, 'advice'],
   [/^(is|are) .* (good|bad|ok|okay|alright|fine)$/, 'advice'],
 ];
 

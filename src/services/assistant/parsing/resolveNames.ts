@@ -8,7 +8,7 @@ import type {ScanContext} from './scanQuestion';
 import {NameToken, Token, collectCues, hasCue} from './tokens';
 import {Name, createNameKey} from './vocabulary';
 
-export type Entity = {name: string} & (
+type Entity = {name: string} & (
   | {kind: 'category'; category: Category | null}
   | {kind: 'account'; accountId: number}
   | {kind: 'party'; party: Party}
