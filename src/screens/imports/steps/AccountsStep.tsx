@@ -3,6 +3,7 @@ import {AppButton} from '../../../components/AppButton';
 import {IconAvatar} from '../../../components/Avatar';
 import {RowCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
+import {RadioRow} from '../../../components/RadioRow';
 import {ScrollScreen} from '../../../components/Screen';
 import {useChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {listAccountOptions} from '../../../components/sheets/referenceOptions';
@@ -11,7 +12,6 @@ import {listAccountLabels} from '../../../services/imports/prepareImport';
 import {PALETTE} from '../../../utils/palette';
 import {useAddAccount} from '../../settings/accounts/useAddAccount';
 import type {ImportDraft} from '../useImportDraft';
-import {RadioRow} from './RadioRow';
 import {StepHeading} from './StepHeading';
 
 interface AccountsStepProps {

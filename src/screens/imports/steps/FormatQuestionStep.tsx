@@ -4,6 +4,7 @@ import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {RowCard} from '../../../components/Card';
 import {MoneyText} from '../../../components/MoneyText';
+import {RadioRow} from '../../../components/RadioRow';
 import {ScrollScreen} from '../../../components/Screen';
 import {useFormatter} from '../../../context/BusinessContext';
 import type {PreparedImport} from '../../../services/imports/prepareImport';
@@ -11,7 +12,6 @@ import type {ImportAnswers, StatementSource} from '../../../services/imports/rea
 import type {FileDateOrder, ParseSettings, StatementRow} from '../../../services/imports/statement';
 import {sizes} from '../../../theme/tokens';
 import {parsePayee} from '../../../utils/payee';
-import {RadioRow} from './RadioRow';
 import {StepHeading} from './StepHeading';
 import {useSampleStatement} from './useSampleStatement';
 

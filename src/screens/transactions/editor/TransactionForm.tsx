@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import type {AppButtonProps} from '../../../components/AppButton';
+import {AppButton, AppButtonProps} from '../../../components/AppButton';
 import {RowCard} from '../../../components/Card';
 import type {BarAction} from '../../../components/Screen';
 import {ValueRow} from '../../../components/forms/FieldRow';
@@ -29,7 +29,6 @@ import {ExplanationCard} from '../ExplanationCard';
 import {useBulkActions} from '../useBulkActions';
 import {AmountHeader} from './AmountHeader';
 import {CategoryRow} from './CategoryRow';
-import {EditorFooter} from './EditorFooter';
 import {PayeeField} from './PayeeField';
 import {RestrictionNotice} from './RestrictionNotice';
 import {SplitCards} from './SplitCards';
@@ -142,11 +141,12 @@ export function TransactionForm({
     stored && !isMovementFixed
       ? [{icon: 'trash-can-outline', label: 'Delete', onPress: () => remove.run([stored.id])}]
       : [];
+  const secondaryButton = getSecondaryButton();
   const footer = !isLocked && (
-    <EditorFooter
-      secondary={getSecondaryButton()}
-      primary={{...primaryButton, isBusy: save.isPending}}
-    />
+    <>
+      {secondaryButton && <AppButton kind="secondary" {...secondaryButton} />}
+      <AppButton {...primaryButton} isBusy={save.isPending} />
+    </>
   );
   return (
     <FormScreen
