@@ -1,42 +1,22 @@
 import {ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppButton} from '../../components/AppButton';
 import {PillScroller} from '../../components/Pill';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {TextButton} from '../../components/TextButton';
 import {useFormatter} from '../../context/BusinessContext';
-import {usePlatform, useToday} from '../../context/PlatformContext';
-import {useAction} from '../../context/useAction';
+import {useToday} from '../../context/PlatformContext';
 import {useBooksQuery} from '../../context/useBooksQuery';
 import type {ScreenProps} from '../../navigation/types';
 import {ReportRequest, buildReport} from '../../services/reports/buildReport';
-import type {Report} from '../../services/reports/report';
 import {REPORT_DEFINITIONS} from '../../services/reports/reportDefinitions';
-import {ReportFormat, shareReport} from '../../services/reports/shareReport';
+import {ExportButtons} from './ExportButtons';
 import {ReportEmptyState} from './ReportEmptyState';
 import {ReportList} from './ReportList';
 import {BasisPill, DatePill, PeriodPill} from './ScopePills';
 import {SummaryCard} from './SummaryCard';
 import {UncategorisedNotice} from './UncategorisedNotice';
 import {useReportScope} from './useReportScope';
-
-function ExportButton({report, format}: {report: Report | null; format: ReportFormat}): ReactNode {
-  const platform = usePlatform();
-  const formatter = useFormatter();
-  const share = useAction((sharedReport: Report) =>
-    shareReport(platform, formatter, sharedReport, format),
-  );
-  return (
-    <AppButton
-      kind="secondary"
-      title={`Export ${format.toUpperCase()}`}
-      isBusy={share.isPending}
-      isDisabled={report === null}
-      onPress={() => report && share.run(report)}
-    />
-  );
-}
 
 /** The frame of every report. */
 export function ReportScreen({route}: ScreenProps<'Report'>): ReactNode {
@@ -87,14 +67,7 @@ export function ReportScreen({route}: ScreenProps<'Report'>): ReactNode {
     />
   );
   return (
-    <Screen
-      title={title}
-      footer={
-        <>
-          <ExportButton report={exportedReport} format="csv" />
-          <ExportButton report={exportedReport} format="pdf" />
-        </>
-      }>
+    <Screen title={title} footer={<ExportButtons report={exportedReport} />}>
       <ReportList report={report} header={header} tableAction={compareButton} />
     </Screen>
   );
