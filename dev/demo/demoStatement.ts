@@ -106,6 +106,8 @@ export const DEMO_PAYEES: DemoPayee[] = [
 /** Payees that the books have not met before, with how many days ago each was paid. */
 const NEW_PAYEES = [
   {bankText: 'CARD PAYMENT TO NORTHGATE TRADE COUNTER', amount: -8640, daysAgo: 2},
+  {bankText: 'CARD PAYMENT TO ESKDALE PRINT', amount: -4800, daysAgo: 1},
+  {bankText: 'CARD PAYMENT TO BAYSIDE MOTORS', amount: -5485, daysAgo: 1},
   {bankText: 'SQ *THE LANTERN', amount: -1820, daysAgo: 2},
   {bankText: 'CARD PAYMENT TO R HOLT AND SONS', amount: -14500, daysAgo: 4},
 ];

@@ -16,13 +16,20 @@ export interface VendorServer {
 
 /** Returns a successful reply in the form of OpenAI's Chat Completions API. */
 export function createChatReply(content: string | null): VendorServer['reply'] {
-  return {status: 200, body: {choices: [{index: 0, message: {role: 'assistant', content}, finish_reason: 'stop'}]}};
+  return {
+    status: 200,
+    body: {choices: [{index: 0, message: {role: 'assistant', content}, finish_reason: 'stop'}]},
+  };
 }
 
 /** Starts a stand-in for an AI vendor on the loopback interface. It records what it receives. */
 export async function startVendorServer(timeoutMs?: number): Promise<VendorServer> {
   const server = createServer(async (request, response) => {
-    vendor.requests.push({path: request.url ?? '', headers: request.headers, body: await text(request)});
+    vendor.requests.push({
+      path: request.url ?? '',
+      headers: request.headers,
+      body: await text(request),
+    });
     if (vendor.reply) {
       response.writeHead(vendor.reply.status, {'content-type': 'application/json'});
       response.end(JSON.stringify(vendor.reply.body));
@@ -31,7 +38,10 @@ export async function startVendorServer(timeoutMs?: number): Promise<VendorServe
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const vendor: VendorServer = {
-    categoriser: createHttpCategoriser({getUrl: ({url}) => url.replace(/^https:\/\/[^/]+/, origin), timeoutMs}),
+    categoriser: createHttpCategoriser({
+      getUrl: ({url}) => url.replace(/^https:\/\/[^/]+/, origin),
+      timeoutMs,
+    }),
     requests: [],
     reply: createChatReply('{"category": "Office", "confidence": 0.7}'),
     close() {

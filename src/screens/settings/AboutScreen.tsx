@@ -11,7 +11,7 @@ const TOPICS: {icon: IconName; title: string; text: string}[] = [
   {
     icon: 'shield-lock-outline',
     title: 'Your books stay on this phone',
-    text: 'There is no account, no tracking and no upload. Receipts are read on the phone. Your books are also left out of iCloud and Android backups, so export a backup now and then and keep it somewhere safe.',
+    text: 'There is no account and no upload. Receipts are read on the phone; on an iPhone, Google’s text reader sends Google usage statistics, but never an image or its text. Your books are also left out of iCloud and Android backups, so export a backup now and then and keep it somewhere safe.',
   },
   {
     icon: 'cloud-off-outline',
@@ -22,6 +22,11 @@ const TOPICS: {icon: IconName; title: string; text: string}[] = [
     icon: 'scale-balance',
     title: 'Not advice',
     text: 'Ledgerwren does not file tax returns or give tax, legal or accounting advice. Check tax figures before you rely on them.',
+  },
+  {
+    icon: 'hand-heart-outline',
+    title: 'Credits',
+    text: 'The on-device model learned from brands and kinds of business collected by the OpenStreetMap community, place names from GeoNames (CC BY 4.0), and Stanford’s GloVe word vectors. The typeface is Inter.',
   },
 ];
 
