@@ -20,7 +20,10 @@ async function addPayment(payee: string) {
 async function renderWithRemoteAi() {
   const books = await createTestBooks();
   const capabilities = createTestAiCapabilities();
-  await saveRemoteAiSettings(books.database, capabilities.keyStore, {isEnabled: true, provider: TEST_PROVIDER});
+  await saveRemoteAiSettings(books.database, capabilities.keyStore, {
+    isEnabled: true,
+    provider: TEST_PROVIDER,
+  });
   return renderApp(books, capabilities);
 }
 
@@ -34,7 +37,9 @@ test('acceptance 4: an unknown category from the model leaves the transaction in
   expect(await screen.findByText('Check the category')).toBeOnTheScreen();
   expect(screen.getByText('Zorvane Trading')).toBeOnTheScreen();
   await waitFor(() => expect(localModel.classifiedPayees).toContain('Zorvane Trading'));
-  expect(await readAllTransactions(books)).toMatchObject([{status: 'uncategorised', categoryId: null, suggestion: null}]);
+  expect(await readAllTransactions(books)).toMatchObject([
+    {status: 'uncategorised', categoryId: null, suggestion: null},
+  ]);
 });
 
 test.each(['Zorvane Trading', 'CARD PAYMENT TO ZORVANE TRADING £284.50 A/C 40318265'])(
@@ -52,11 +57,17 @@ test.each(['Zorvane Trading', 'CARD PAYMENT TO ZORVANE TRADING £284.50 A/C 4031
 
       await addPayment(payee);
 
-      await waitFor(async () => expect(await readAllTransactions(books)).toMatchObject([{suggestion: {source: 'remoteAi'}}]));
+      await waitFor(async () =>
+        expect(await readAllTransactions(books)).toMatchObject([
+          {suggestion: {source: 'remoteAi'}},
+        ]),
+      );
       expect(server.requests).toHaveLength(1);
-      const {model: _modelName, ...body} = JSON.parse(server.requests[0].body);
+      const body = {...JSON.parse(server.requests[0].body), model: undefined};
       expect(JSON.stringify(body)).not.toMatch(/\d/);
-      expect(body).toEqual({messages: [expect.objectContaining({role: 'system'}), expect.anything()]});
+      expect(body).toEqual({
+        messages: [expect.objectContaining({role: 'system'}), expect.anything()],
+      });
       const sent = JSON.parse(body.messages[1].content);
       expect({...sent, categories: sent.categories.sort()}).toEqual({
         payee: 'Zorvane Trading',
@@ -73,7 +84,9 @@ describe('on-device model', () => {
     const books = await createTestBooks();
     await addTestTransaction(books);
 
-    await renderApp(books, {localModel: createFakeLocalModel({categoryKey: 'office', confidence: 0.9})});
+    await renderApp(books, {
+      localModel: createFakeLocalModel({categoryKey: 'office', confidence: 0.9}),
+    });
 
     expect(await screen.findByText('Nothing needs review.')).toBeOnTheScreen();
   });

@@ -1,11 +1,14 @@
-import JSZip from 'jszip';
+import type JSZip from 'jszip';
 import type {FileStore} from '../../src/platform/files';
 import type {ZipExtractor} from '../../src/platform/zipExtractor';
+import {loadJsZip} from '../../src/services/backup/loadJsZip';
 
 /** Extracts in memory, where the phone streams. JSZip removes ".." from the names that it reads. */
 export function createJsZipExtractor(files: FileStore): ZipExtractor {
   async function listEntries(archivePath: string): Promise<JSZip.JSZipObject[]> {
-    const archive = await JSZip.loadAsync(await files.readBytes(archivePath), {checkCRC32: true});
+    const archive = await loadJsZip().loadAsync(await files.readBytes(archivePath), {
+      checkCRC32: true,
+    });
     return Object.values(archive.files).filter(entry => !entry.dir);
   }
 

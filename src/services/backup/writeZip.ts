@@ -1,8 +1,7 @@
-import {Buffer} from 'buffer';
-import type JSZip from 'jszip';
 import type {FileStore} from '../../platform/files';
 import {sumBy} from '../../utils/collections';
 import {ProgressOptions, reportProgress} from '../../utils/progress';
+import {loadJsZip} from './loadJsZip';
 
 const CHUNK_SIZE = 512 * 1024;
 /** JSZip cannot write ZIP64. The size leaves room for the entries' headers below 4 GiB. */
@@ -19,13 +18,6 @@ export class ZipTooLargeError extends Error {
   constructor(entryCount: number, contentSize: number) {
     super(`A ZIP cannot hold entryCount ${entryCount} with contentSize ${contentSize}`);
   }
-}
-
-function createZip(): JSZip {
-  // JSZip accepts stream inputs only when a global Buffer exists as it loads.
-  globalThis.Buffer ??= Buffer;
-  const Zip: typeof JSZip = require('jszip');
-  return new Zip();
 }
 
 /** Returns the part of a Node.js stream that JSZip reads. `produce` starts when JSZip reaches it. */
@@ -71,7 +63,8 @@ export async function writeZip(
   }
 
   let readSize = 0;
-  const zip = createZip();
+  const JSZip = loadJsZip();
+  const zip = new JSZip();
   entries.forEach((entry, index) => {
     const stream = createLazyStream(async emit => {
       // The previous entry is written before this one is read, which bounds the memory.
