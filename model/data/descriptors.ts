@@ -7,6 +7,8 @@ import {Kind, NamingStyle, readNeutralList} from './vocabulary';
 /** How often each of a kind's `otherCategoryKeys` is the label, relative to its own category. */
 const OTHER_CATEGORY_WEIGHT = 0.35;
 const LISTED_BUSINESS_SHARE = 0.3;
+const PROCESSOR_SHARE = 0.12;
+const TRUNCATED_SHARE = 0.6;
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const PLACEHOLDER = /\{([a-z]+)\}/g;
 
@@ -22,6 +24,8 @@ export interface NeutralWords {
   cities: string[];
   /** Any English words, most of which say nothing either. */
   dictionary: string[];
+  /** Mostly surnames and places. They get no token, so the model meets them in pieces. */
+  rareWords: string[];
 }
 
 export interface PayeeExample {
@@ -34,6 +38,7 @@ export interface PayeeExample {
 export function readNeutralWords(
   openCities: string[] = [],
   dictionary: string[] = [],
+  rareWords: string[] = [],
 ): NeutralWords {
   return {
     prefixes: readNeutralList('prefixes'),
@@ -42,6 +47,7 @@ export function readNeutralWords(
     regions: readNeutralList('regions'),
     cities: [...readNeutralList('cities'), ...openCities],
     dictionary,
+    rareWords,
   };
 }
 
@@ -53,7 +59,7 @@ export function addDescriptorNoise(random: Random, neutral: NeutralWords, name: 
   const fullName = [spacedName, ...pickSometimes(0.08, neutral.suffixes)].join(' ');
   return [
     ...pickSometimes(0.15, neutral.prefixes),
-    random() < 0.4 ? fullName.slice(0, pickInteger(random, 16, 25)) : fullName,
+    random() < TRUNCATED_SHARE ? fullName.slice(0, pickInteger(random, 16, 25)) : fullName,
     ...pickSometimes(0.3, [`#${pickInteger(random, 1, 9999)}`]),
     ...pickSometimes(0.25, neutral.cities),
     ...pickSometimes(0.15, neutral.regions),
@@ -70,6 +76,9 @@ function inventProperName(random: Random, neutral: NeutralWords, style: NamingSt
     name: () => pickItem(random, neutral.names),
     city: () => pickItem(random, neutral.cities),
     word: pickWord,
+    rare: () => pickItem(random, neutral.rareWords),
+    stem: () => pickItem(random, style.stems),
+    ending: () => pickItem(random, style.endings),
     initials: () => Array.from({length: pickInteger(random, 1, 3)}, pickLetter).join(''),
     coined: () => pickWord().slice(0, pickInteger(random, 3, 6)) + pickItem(random, style.endings),
   };
@@ -83,10 +92,15 @@ function createName(random: Random, neutral: NeutralWords, kind: Kind, otherKind
   const pickWord = (): string => pickEarlyItem(random, words);
   const inventName = (...tradeWords: string[]): string =>
     [
+      style.processors.length > 0 && random() < PROCESSOR_SHARE
+        ? pickItem(random, style.processors)
+        : '',
       inventProperName(random, neutral, style),
       ...tradeWords,
       random() < style.suffixShare ? pickItem(random, style.suffixes) : '',
-    ].join(' ');
+    ]
+      .filter(Boolean)
+      .join(' ');
   // The app puts the kind before a business that it finds in its list.
   const addKindSometimes = (name: string): string =>
     `${random() < LISTED_BUSINESS_SHARE ? kind.name : ''} ${name}`;

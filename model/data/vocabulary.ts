@@ -20,10 +20,13 @@ export interface NamingStyle {
   uninformativeShare: number;
   /** Proper names with placeholders, which `inventProperName` fills. */
   patterns: string[];
-  /** The last syllables of coined names. */
+  /** The first and the last parts of coined names. */
+  stems: string[];
   endings: string[];
   suffixShare: number;
   suffixes: string[];
+  /** The prefixes of the payment processors that such businesses favour, as "TST*". */
+  processors: string[];
 }
 
 /** A kind of business or payment, such as "hotel". */
@@ -90,9 +93,11 @@ function readStyles(): Map<string, NamingStyle> {
       {
         uninformativeShare: Number(fields.uninformative?.[0]),
         patterns: fields.patterns ?? [],
+        stems: fields.stems ?? [],
         endings: fields.endings ?? [],
         suffixShare: Number(fields.suffixed?.[0]),
         suffixes: fields.suffixes ?? [],
+        processors: fields.processors ?? [],
       },
     ]),
   );

@@ -27,7 +27,7 @@ export function pickItem<T>(random: Random, items: readonly T[]): T {
 
 /** Picks from a list that starts with its most common items, and favours those. */
 export function pickEarlyItem<T>(random: Random, items: readonly T[]): T {
-  return pickItem(() => random() ** 1.5, items);
+  return pickItem(() => random() ** 2, items);
 }
 
 /** Picks an item with a probability in proportion to its `weight`. */

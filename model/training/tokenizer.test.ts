@@ -12,3 +12,12 @@ test.each([
 ])('splits %p into %p', (text, expected) => {
   expect(tokenize(text).map(id => tokens[id])).toEqual(expected);
 });
+
+test('splits a coined name before its ending', () => {
+  const coinedTokens = [...createTokenTable(['vol'], [], ['tek']).keys()];
+
+  expect(createTokenizer(coinedTokens)('voltek').map(id => coinedTokens[id])).toEqual([
+    '▁vol',
+    'tek',
+  ]);
+});

@@ -14,14 +14,22 @@ export function getWordToken(word: string): string {
 
 /**
  * Gives each of `words` a token. Each of `keywords` also gets tokens for its truncations
- * ("restaur") and for its place inside a longer word ("bestplumbing").
+ * ("restaur") and for its place inside a longer word ("bestplumbing"). Each of `endings` gets
+ * a token for the end of a coined or run-together name ("voltek", "mailhero").
  */
-export function createTokenTable(words: Iterable<string>, keywords: Iterable<string>): TokenTable {
+export function createTokenTable(
+  words: Iterable<string>,
+  keywords: Iterable<string>,
+  endings: Iterable<string> = [],
+): TokenTable {
   const table: TokenTable = new Map(
     [...SPECIAL_TOKENS, ...CHARACTERS, ...CHARACTERS.map(getWordToken)].map(token => [token, []]),
   );
   for (const word of [...words, ...keywords]) {
     table.set(getWordToken(word), word.length > 1 ? [word] : []);
+  }
+  for (const ending of endings) {
+    table.set(ending, ending.length >= MIN_PIECE_LENGTH ? [ending] : []);
   }
   const wholeWordTokens = new Set(table.keys());
   for (const keyword of keywords) {

@@ -23,7 +23,7 @@ const DATA = {
       headWords: [],
       names: [],
     })),
-  neutralWords: readNeutralWords([], ['thing']),
+  neutralWords: readNeutralWords([], ['thing'], ['okafor']),
   questions: [{text: 'my profit', intent: 'profit'}],
 };
 const OPTIONS = {seed: 1, payeeStepCount: 400, intentStepCount: 10};

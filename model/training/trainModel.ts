@@ -23,7 +23,10 @@ import {
 import {Example, TrainedEncoder, trainEncoder} from './trainEncoder';
 
 /** This many of GloVe's most frequent words get a token, whether or not an example has them. */
-const GLOVE_WORD_COUNT = 65_000;
+export const GLOVE_WORD_COUNT = 65_000;
+/** This many of them also get a token for their position inside a run-together name. */
+const ENDING_WORD_COUNT = 4000;
+const MIN_ENDING_WORD_LENGTH = 4;
 const LATIN_WORD = /^[a-z0-9]+$/;
 /** The share of a question's words that are left out, so that no intent depends on one word. */
 const QUESTION_WORD_DROPOUT = 0.05;
@@ -57,12 +60,19 @@ function createTokens({glove, kinds, neutralWords, questions}: TrainingData): To
   const frequentWords = listFrequentWords(glove, GLOVE_WORD_COUNT);
   const exampleWords = listWords([
     ...kinds.flatMap(kind => [...kind.names, ...kind.openNames, ...kind.openWords]),
-    ...Object.values(neutralWords).flat(),
+    ...kinds.flatMap(kind => kind.style.stems),
+    ...Object.values({...neutralWords, rareWords: []}).flat(),
     ...questions.map(question => question.text),
   ]);
   return createTokenTable(
     [...frequentWords, ...exampleWords],
     listWords(kinds.flatMap(kind => kind.words)),
+    listWords([
+      ...kinds.flatMap(kind => kind.style.endings),
+      ...frequentWords
+        .slice(0, ENDING_WORD_COUNT)
+        .filter(word => word.length >= MIN_ENDING_WORD_LENGTH),
+    ]),
   );
 }
 

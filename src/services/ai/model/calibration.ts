@@ -7,11 +7,23 @@ import {calculateSoftmax} from './vectors';
 export const CATEGORY_KEYS = DEFAULT_CATEGORIES.map(category => category.key);
 
 const TEMPERATURE = 1.4;
-const KNOWN_BUSINESS_LOGIT = 1;
+const KNOWN_BUSINESS_LOGIT = 0.5;
 /** The model does not see the direction, so these logits supply its prior. */
 const DIRECTION_LOGITS: Record<Direction, Partial<Record<CategoryKey, number>>> = {
   in: {sales: 4, otherIncome: 2, drawings: -4},
-  out: {sales: -4, otherIncome: -4, contributions: -4},
+  out: {
+    sales: -4,
+    otherIncome: -4,
+    contributions: -4,
+    // These have many small suppliers with unclear names.
+    meals: 0.25,
+    stock: 0.25,
+    travel: 0.25,
+    vehicle: 0.25,
+    contractors: 0.4,
+    training: 0.4,
+    software: 0.5,
+  },
 };
 
 /** The share of a category's probability that belongs to another with the same kind of payee. */

@@ -78,6 +78,10 @@ describe('classify', () => {
     expect((await classify(payee)).name).toBe(name);
   });
 
+  test('reads a bare service charge as a bank fee', async () => {
+    expect((await classify('SERVICE CHARGE')).name).toBe('Bank fees');
+  });
+
   test('names the known business that decided', async () => {
     expect((await classify('POS Home Depot #7013')).influences).toEqual([
       '“Home Depot” is a known business: hardware store.',

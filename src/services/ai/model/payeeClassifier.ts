@@ -79,12 +79,10 @@ export function createPayeeClassifier(encoder: PayeeEncoder): LocalModel['classi
     return {
       categoryId: best.category.id,
       confidence: roundConfidence(best.score),
-      alternatives: others
-        .slice(0, ALTERNATIVE_COUNT)
-        .map(({category, score}) => ({
-          categoryId: category.id,
-          confidence: roundConfidence(score),
-        })),
+      alternatives: others.slice(0, ALTERNATIVE_COUNT).map(({category, score}) => ({
+        categoryId: category.id,
+        confidence: roundConfidence(score),
+      })),
       influences: influences.length > 0 ? influences : [NO_EVIDENCE],
     };
   };
