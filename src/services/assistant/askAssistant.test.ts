@@ -50,6 +50,18 @@ describe('a question', () => {
     ['Spending in February excluding rent', -75000],
     ['How much has Brook Cafe paid me?', 3000],
     ['How much did I invoice in January?', 7196],
+    ['What did the shop take last month?', 200000],
+    ['What was paid in during February?', 200000],
+    ['Who buys the most from us?', 200000],
+    ['What was the largest payment a customer made in February?', 240000],
+    ['What did my O2 subscription cost in February?', -1000],
+    ['O2 direct debit total for February', -1000],
+    ['Shell fees last month', -4000],
+    ['O2 contract last month', -1000],
+    ['Fuel in the last ten months of 2026', -2000],
+    ['Fuel from January on', -29000],
+    ['Payments in February from highest to lowest', -65000],
+    ["What's still to be collected?", 11392],
     ['How much did I take out last month?', -50000],
     ['How much did I repay on loans?', -25000],
     ['What was my largest payment in February?', -65000],
@@ -59,6 +71,8 @@ describe('a question', () => {
     ['What was my balance at the end of January?', 490400],
     ['Who owes me money?', 11392],
     ['Who is late?', 4196],
+    ['Who do I still need to get paid by?', 11392],
+    ['Most expensive purchase in February', -65000],
     ['How much was I owed at the end of February?', 7196],
     ['How much VAT did I collect in February?', 40000],
     ['How much VAT did I pay in February?', -5000],
@@ -102,6 +116,24 @@ describe('a question', () => {
     );
   });
 
+  test('about "this February" and "last February" compares two years', async () => {
+    const {text} = await askTestQuestions(books, 'Rent this February against last February');
+
+    expect(text).toContain('February 2026');
+  });
+
+  test('about "month on month" is answered by month', async () => {
+    const {reply} = await askTestQuestions(books, 'Spending month on month for 2026');
+
+    expect(reply.query.intent).toBe('trend');
+  });
+
+  test('about what we have "got in the bank" is answered with the balance', async () => {
+    const {reply} = await askTestQuestions(books, 'What have we got in the bank?');
+
+    expect(reply.query.intent).toBe('balance');
+  });
+
   test('about subscriptions is answered with their price rises', async () => {
     const {text} = await askTestQuestions(books, 'What are my subscriptions?');
 
@@ -133,6 +165,7 @@ describe('a follow-up', () => {
     [['What did I spend last month?', 'and income?'], 200000],
     [['Fuel costs last month', 'what about the month before?'], -5000],
     [['Top merchants last month', 'just fuel'], -20000],
+    [['Wharf Estates last month', 'What did I pay them in February?'], -65000],
     [['How much has Brook paid me?', 'What do they owe?'], 4196],
   ])('%j gets %i', async (questions, expectedValue) => {
     const {values} = await askTestQuestions(books, ...questions);
@@ -160,6 +193,15 @@ describe('a question that is not understood', () => {
     ["I'm working on the loft, what did I spend in February?", '“loft”'],
     ["I'm selling the boat, what did it cost in February?", '“boat”'],
     ['How many employees do I have?', "won't guess"],
+    ['Bank costs last month', '“Bank”'],
+    ['What did I pay them last month?', "won't guess"],
+    ['Sales to February', 'the period'],
+    ['Sales and VAT last month', "won't guess"],
+    ['How much did Brook tip?', '“tip”'],
+    ['Chase Brook for me', 'never change'],
+    ['How much did I spend in mid January?', '“mid”'],
+    ['How much is my van worth?', "won't guess"],
+    ['What did I spend at the shop?', "won't guess"],
     ['Profit after tax', '“after tax”'],
     ['Spending in January and this year', 'the period'],
     ['Should I register for VAT?', 'advice'],

@@ -2,6 +2,7 @@
 import type {IntentScore} from '../../../platform/localModel';
 import type {QueryIntent} from '../intents';
 import type {AverageUnit, Measure, Query} from '../query';
+import {assertFullyRead} from './assertFullyRead';
 import {Cue, SHAPE_CUES} from './cues';
 import {DeclinedError} from './declinedError';
 import {listPossibleIntents} from './intentRules';
@@ -62,7 +63,7 @@ function hasShapeCue({cues}: ParsedQuestion): boolean {
 }
 
 function isAboutThem({tokens}: ParsedQuestion): boolean {
-  return tokens.some(({key}) => key === 'they' || key === 'them');
+  return tokens.some(({key}) => /^(they|them|he|she|her)$/.test(key));
 }
 
 /** A follow-up opens like one ("and", "what about") or lacks what a question of its own needs. */
@@ -247,5 +248,7 @@ export function buildQuery(
     isDated && query.intent !== context?.intent
       ? []
       : (context?.periods.slice(0, keepsAllPeriods ? undefined : 1) ?? []);
-  return {...query, periods: periods.length > 0 ? periods : inheritedPeriods};
+  const datedQuery = {...query, periods: periods.length > 0 ? periods : inheritedPeriods};
+  assertFullyRead(parsed, datedQuery);
+  return datedQuery;
 }

@@ -1,6 +1,11 @@
 import {distance} from 'fastest-levenshtein';
+import {createWordSet} from './words';
 
 const MIN_PREFIX_LENGTH = 5;
+/** Real words that are one mistake away from a known word: "tip" is not "trip". */
+const REAL_WORDS = createWordSet(`baking bets bus busy case cases computed converted corrected
+  dividend dividends field gin latte launch layer layers lending loading loot packing pain painting
+  plan preset remote resting sending sends setting shared sock tack tip tries writing`);
 
 function isTransposition(typed: string, word: string): boolean {
   const index = [...typed].findIndex((letter, position) => letter !== word[position]);
@@ -51,12 +56,12 @@ function findClosest(
 
 /** Returns the one of `words` that `typed` is a misspelling of, or null. */
 export function correctWord(typed: string, words: Iterable<string>): string | null {
-  return findClosest(typed, words, 6);
+  return REAL_WORDS.has(typed) ? null : findClosest(typed, words, 6);
 }
 
 /** Like `correctWord`, but no changed letter counts, however long the word is. */
 export function correctWordStrictly(typed: string, words: Iterable<string>): string | null {
-  return findClosest(typed, words, Infinity);
+  return REAL_WORDS.has(typed) ? null : findClosest(typed, words, Infinity);
 }
 
 /** Returns the one of `nameKeys` that `typed` is a misspelling or the start of, or null. */

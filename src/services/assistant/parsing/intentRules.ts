@@ -14,6 +14,8 @@ export interface Evidence {
   hasAccount: boolean;
   periodCount: number;
   hasLimit: boolean;
+  /** Whether a superlative describes single entries, as in "largest payment". */
+  isEntryRanked: boolean;
 }
 
 interface Facts extends Evidence {
@@ -46,15 +48,17 @@ const RULES: Record<QueryIntent, IntentRule> = {
     usedCues: ['share', 'remaining', ...CHANGES],
   },
   ranking: {
-    isSupported: ({has, isOneSided}) =>
-      isOneSided && has('most', 'least') && (has(...GROUPS) || !has('entry')),
+    isSupported: ({has, isOneSided, isEntryRanked}) =>
+      isOneSided && !isEntryRanked && has('most', 'least') && (has(...GROUPS) || !has('entry')),
     usedCues: ['most', 'least', 'breakdown', 'share', ...GROUPS],
     usesLimit: true,
   },
   largest: {
-    isSupported: ({has, measure, isOneSided}) =>
-      (isOneSided || measure === null) && has('most', 'least') && has('entry'),
-    usedCues: ['most', 'least', 'who', 'when'],
+    isSupported: ({has, measure, isOneSided, isEntryRanked}) =>
+      (isOneSided || measure === null) &&
+      has('most', 'least') &&
+      (isEntryRanked || (has('entry') && !has('customerGroup', 'payeeGroup'))),
+    usedCues: ['most', 'least', 'who', 'when', 'customerGroup', 'payeeGroup'],
     usesLimit: true,
   },
   latest: {
@@ -96,7 +100,8 @@ const RULES: Record<QueryIntent, IntentRule> = {
       !hasAccount &&
       !has('profit') &&
       topics.every(topic => topic.category === undefined) &&
-      (has('owed', 'late') || (has('balance', 'remaining') && topics.length > 0)),
+      (has('owed', 'late') ||
+        (has('balance', 'remaining') && (topics.length > 0 || has('customerGroup')))),
     usedCues: [
       ...(['owed', 'due', 'late', 'oldest', 'who', 'customerGroup', 'most', 'least'] as const),
       ...(['count', 'balance', 'breakdown', 'summary', 'when', 'remaining'] as const),

@@ -53,6 +53,28 @@ export const NEUTRAL_WORDS = createWordSet(`
   ton tons loads heaps lots fortune earth heck hell bloody damn flipping blooming
   verify clarify determine establish learn hear read print spit
   apologies dough dosh dumb silly stupid daft basic random another
+  mind happy glad kind quickest accurate accurately proper properly
+  precise true truth clearly certainly surely indeed merely purely officially eventually
+  somewhat whichever wherever whenever anymore sorted arranged
+  summarising adding counting tallying reviewing pulling fetching thinking guessing reminding remembering
+  kindest regards madam sir pleased wonderful perfect excellent
+  finish finished finishes conclude concluded wrapped grouped grouping organised organized presented
+  displayed reported noted captured documented stated indicated
+  indicate indicates represent represents represented reflect reflects reflected equal equals
+  equalled equate equates equated amounting resulted resulting turning turns
+  stood stands lie lay occur occurred occurs happens
+  arise arose arisen experienced encountered faced sustained attained secured obtained
+  managing manages succeeded proved proven proves considered consider considering regard
+  believe assume imagine recollect mention mentioned illustrate demonstrate
+  examine inspect analyse analyze assess evaluate measure measured quantify gauge locate
+  retrieve lookup query enquire inquire investigate explore compile gather prepare produce outlined
+  inform informed enlighten needing wanting desperate dying itching anxious
+  devoted dedicated committed directed attributable pertaining respect relation connection
+  successfully physically technically practically virtually realistically
+  broadly loosely crudely naturally evidently presumably supposedly admittedly
+  additionally furthermore moreover however nevertheless regardless nonetheless
+  straightforward easy clearer handy helpful useful interesting noteworthy remarkable noticeable
+  outright respective respectively said saying
   crop cropped pop popped tab tabs lowkey anyways meanwhile
 `);
 
@@ -64,6 +86,24 @@ export const GENERIC_OBJECTS = createWordSet(`
   and again generally do did is was i we records people everyone anyone of - net gross earth
   honestly actually really basically approximately then here
 `);
+
+/**
+ * The neutral words that a misspelling may be corrected to. A corrected word is ignored, so a longer
+ * list would lose real qualifiers: "mid" is one letter from "mind".
+ */
+export const CORRECTABLE_WORDS = createWordSet(`the what which how much have has did does was were
+  been from with about during between this that please thanks show tell give list total totals amount
+  amounts altogether overall money business company account figure figures number report currently
+  current everything anything anyone could would there their still know want calculate and for you`);
+
+/** Words before a name that leave its meaning whole. Capitalised, they may be part of another name. */
+export const NAME_PREFIXES = createWordSet(`new work general assorted various misc miscellaneous
+  sundry everyday routine ordinary external outside good old`);
+
+/** Words after a name that leave its meaning whole. */
+export const NAME_SUFFIXES = createWordSet(`ticket tickets service services contract contracts plan
+  plans policy policies package packages booking bookings campaign campaigns usage work works product
+  products top ups renewal renewals habit front department bucket pot section alone itself etc`);
 
 export const DETERMINERS = createWordSet('a an the my our your their its his her all any some');
 

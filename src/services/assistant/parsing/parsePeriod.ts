@@ -23,7 +23,7 @@ interface Match {
 }
 
 const ALL_TIME =
-  /^(?:(?:of )?all (?:- )?time|ever|since (?:i|we) (?:started|began|opened)|since (?:day one|the (?:start|beginning)(?! of)))(?: |$)/;
+  /^(?:(?:of )?all (?:- )?time|ever|life ?time|over the years|since (?:inception|launch)|since (?:i|we) (?:started|began|opened)|since (?:day one|the (?:start|beginning)(?! of)))(?: |$)/;
 const PREVIOUS =
   /^the (?:(week|month|quarter|year|period|one) before(?! last| that)|(\w+) before that)(?: |$)|^(?:the )?(?:previous|prior|preceding) (?:financial |fiscal |tax )?(week|month|quarter|year|period|one)s?(?: |$)/;
 const YEAR_EARLIER =
@@ -33,7 +33,7 @@ const SPAN_CONNECTOR = /^(to|until|till|through to|through|thru|up to|-|and) (?:
 const ENDING = new RegExp(
   `^(?:the )?(?:(${COUNT_PATTERN}) )?(?:financial |fiscal |tax )?(month|quarter|year)s? (?:ending|ended|to(?! (?:date|last|this|the)))(?: on| in)? `,
 );
-const FIRST_MONTHS = new RegExp(`^(?:the )?first (${COUNT_PATTERN}) months of `);
+const YEAR_PART = new RegExp(`^(?:the )?(first|last|final) (${COUNT_PATTERN}) months (?:of|in) `);
 const MONTH_PART = /^(?:the )?(first|1st|second|2nd|last|final) (week|half) (?:of|in) /;
 const SHORT_YEAR = new RegExp(`\\b${MONTH} (\\d\\d)(?= |$)(?! 20\\d\\d)`, 'g');
 const MONTH_FIRST_DAY = new RegExp(`\\b${MONTH} ${DAY}(?= |$)`);
@@ -160,16 +160,20 @@ function matchEndingPeriod(text: string, calendar: Calendar): Match | null {
   return {mention: createRange({from, to}), rest: end.rest};
 }
 
-/** Matches "the first six months of 2026". */
-function matchFirstMonths(text: string, calendar: Calendar): Match | null {
-  const [opening = '', countText = ''] = FIRST_MONTHS.exec(text) ?? [];
+/** Matches "the first six months of 2026" and "the last two months of last year". */
+function matchYearPart(text: string, calendar: Calendar): Match | null {
+  const [opening = '', ordinal, countText = ''] = YEAR_PART.exec(text) ?? [];
   const year = opening === '' ? null : matchPeriodTerm(text.slice(opening.length), calendar);
   if (!year) {
     return null;
   }
-  const {from} = year.term.range;
-  const to = addDays(addMonths(from, parseCount(countText) ?? 1), -1);
-  return {mention: createRange({from, to}), rest: year.rest};
+  const {from, to} = year.term.range;
+  const monthCount = parseCount(countText) ?? 1;
+  const range =
+    ordinal === 'first'
+      ? {from, to: addDays(addMonths(from, monthCount), -1)}
+      : {from: addMonths(addDays(to, 1), -monthCount), to};
+  return {mention: createRange(range), rest: year.rest};
 }
 
 /** Matches "the first week of May" and "the second half of last month". */
@@ -205,7 +209,7 @@ function matchOpenedTerm(text: string, calendar: Calendar): Match | null {
 
 function matchSingleTerm(text: string, calendar: Calendar): Match | null {
   const match = matchPeriodTerm(text, calendar);
-  if (match && /^onwards?\b/.test(match.rest)) {
+  if (match && /^(onwards?\b|forwards?\b|on$)/.test(match.rest)) {
     const mention = createRange({from: match.term.range.from, to: calendar.today});
     return {mention, rest: match.rest.replace(/^\w+ ?/, '')};
   }
@@ -216,7 +220,7 @@ function matchPeriod(text: string, calendar: Calendar): Match | null {
   return (
     matchFixedPhrase(text) ??
     matchEndingPeriod(text, calendar) ??
-    matchFirstMonths(text, calendar) ??
+    matchYearPart(text, calendar) ??
     matchMonthPart(text, calendar) ??
     matchDaySpan(text, calendar) ??
     matchSpan(text, calendar) ??

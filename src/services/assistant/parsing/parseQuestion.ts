@@ -20,9 +20,17 @@ export interface ParsedQuestion extends Evidence, Omit<ResolvedNames, 'topics'> 
 }
 
 const MAX_LIMIT = 20;
+/** Nouns for one entry. "Expense" is not one: the biggest expense may be a category. */
+const ENTRY_NOUNS =
+  /^((payment|deposit|purchase|transaction)s?|meal|lunch|dinner|flight|taxi|repair|fill up|course|delivery)$/;
 /** Whole questions that are declined although each of their words is understood. */
 const REFUSED_FORMS: [RegExp, 'edit' | 'help' | 'advice'][] = [
-  [new RegExp(`^(please )?(pay|invoice|bill|charge|buy|send) ${PLACEHOLDERS.party}`), 'edit'],
+  [
+    new RegExp(
+      `^(please )?(pay|invoice|bill|charge|buy|send|chase|chase up|remind) ${PLACEHOLDERS.party}`,
+    ),
+    'edit',
+  ],
   [/^what is (profit|vat|turnover|revenue|income|tax|margin)$/, 'help'],
   [new RegExp(`^who (is|are) (my|our) ${PLACEHOLDERS.party}$`), 'help'],
   [/^(can|could|may) (i|we) (reclaim|recover|get back)/, 'advice'],
@@ -84,6 +92,32 @@ function findLimit(tokens: Token[]): number | null {
   return limit;
 }
 
+function isEntryRanked(tokens: Token[]): boolean {
+  return tokens.some((token, index) => {
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    const isSeparated = previous?.kind === 'name' || previous?.key === 'expensive';
+    const superlative = isSeparated ? tokens[index - 2] : previous;
+    const isModifier = hasCue(
+      next,
+      'categoryGroup',
+      'payeeGroup',
+      'customerGroup',
+      'byMonth',
+      'spending',
+    );
+    return ENTRY_NOUNS.test(token.key) && hasCue(superlative, 'most', 'least') && !isModifier;
+  });
+}
+
+/** What others received "from us" is spending, but what they bought "from us" is income. */
+function applyOwnerAsSource(tokens: Token[], cues: Set<Cue>): void {
+  if (tokens.some(({key}) => /^(from|off) (me|us)$/.test(key))) {
+    const isPurchase = tokens.some(({key}) => /^(buy|bought|order|purchas)/.test(key));
+    cues.delete(isPurchase ? 'spending' : 'income');
+    cues.add(isPurchase ? 'income' : 'spending');
+  }
+}
+
 /** Adds the category that some questions mean without naming it, and drops the cues that said so. */
 function applyImpliedCategory(
   reference: ReferenceData,
@@ -101,6 +135,10 @@ function applyImpliedCategory(
     return [cues.has('vat') ? {...topic, category: taxPayments} : topic];
   }
   const isAmountAsked = periodCount > 0 && (cues.has('pay') || cues.has('spending'));
+  const isChangeAsked = cues.has('price') || cues.has('movement') || cues.has('upOrDown');
+  if (topic && periodCount > 0 && !isChangeAsked && (cues.has('subscription') || topic.party)) {
+    cues.delete('recurring');
+  }
   if (!topic && cues.has('subscription') && isAmountAsked && !cues.has('price')) {
     cues.delete('recurring');
     return [{category: getCategoryByKey(reference, 'software'), isExcluded: false}];
@@ -148,10 +186,7 @@ export async function parseQuestion(
   assertUnderstood(tokens);
   const limit = findLimit(tokens);
   const cues = collectCues(tokens);
-  // What others received from the owner is the owner's spending.
-  if (tokens.some(({key}) => /^(from|off) (me|us)$/.test(key))) {
-    cues.delete('income');
-  }
+  applyOwnerAsSource(tokens, cues);
   const periodCount = tokens
     .map(token => (token.kind === 'period' ? 1 + Number(token.mention.kind === 'pair') : 0))
     .reduce((sum, count) => sum + count, 0);
@@ -192,5 +227,6 @@ export async function parseQuestion(
     periodCount,
     limit,
     hasLimit: limit !== null,
+    isEntryRanked: isEntryRanked(tokens),
   };
 }

@@ -56,7 +56,10 @@ function resolveVerb(tokens: Token[], usualSide: Side | undefined): Measure | nu
   const isOwnAction = actor?.kind === 'neutral' && !hasCue(verb, 'entry');
   if (!hasCue(verb, 'pay')) {
     const side = usualSide ?? (hasCue(verb, 'invoice') ? 'income' : 'spending');
-    return side === 'income' || (actor?.kind === 'neutral' && !usualSide) ? 'invoiced' : 'spending';
+    // In "did I have any charges", the word is a noun and the owner charged nobody.
+    const isOwnCharge =
+      actor?.kind === 'neutral' && !usualSide && !/^(charges|bills)$/.test(verb.key);
+    return side === 'income' || isOwnCharge ? 'invoiced' : 'spending';
   }
   // In "what did Brook spend", the money is Brook's.
   const isSpentByParty =

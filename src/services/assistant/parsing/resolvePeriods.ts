@@ -51,10 +51,22 @@ function completeComparison(
   }
   const isPartYear = countDaysBetween(first.range.from, first.range.to) < MAX_PART_YEAR_DAYS;
   const isAgainstLastYear = tokens.some(({key}) => /^last year$| (to|and) last year$/.test(key));
-  if (second && isPartYear && isAgainstLastYear) {
+  const isRepeated = second?.range.from === first.range.from && second.range.to === first.range.to;
+  // In August, "this July" and "last July" are each the month just ended.
+  const isThisAgainstLast =
+    isRepeated && tokens.some(({key}) => /\blast (?!month|week|quarter)/.test(key));
+  if (second && isPartYear && (isAgainstLastYear || isThisAgainstLast)) {
     return [first, {range: shiftRange(first.range, -12)}];
   }
-  const isBaseline = !second && hasCue(meaningfulTokens[periodIndex - 1], 'compare');
+  if (isRepeated) {
+    throw new DeclinedError({reason: 'unclearPeriod'});
+  }
+  // "Than June" gives the baseline, but "a comparison for June" gives the period to examine.
+  const isExamined = tokens.some(
+    ({key}, index) =>
+      key === 'for' && tokens[index + 1]?.kind === 'period' && tokens[index - 1]?.key !== 'than',
+  );
+  const isBaseline = !second && !isExamined && hasCue(meaningfulTokens[periodIndex - 1], 'compare');
   return isBaseline && first.range.to < today
     ? [contextPeriod ?? {range: getCurrentRange(first.range, today)}, first]
     : periods;

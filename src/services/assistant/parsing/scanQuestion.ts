@@ -4,7 +4,15 @@ import {ReferenceData, getCategoryByKey} from '../../settings/referenceData';
 import {CATEGORY_KEYS_BY_SYNONYM, getGasCategoryKey} from './categorySynonyms';
 import {correctName, correctWord, correctWordStrictly} from './correctSpelling';
 import {CUES_BY_PHRASE} from './cues';
-import {CURRENCY_WORDS, DETERMINERS, GENERIC_OBJECTS, NEUTRAL_WORDS} from './neutralWords';
+import {
+  CORRECTABLE_WORDS,
+  CURRENCY_WORDS,
+  DETERMINERS,
+  GENERIC_OBJECTS,
+  NAME_PREFIXES,
+  NAME_SUFFIXES,
+  NEUTRAL_WORDS,
+} from './neutralWords';
 import {parsePeriod} from './parsePeriod';
 import type {Calendar} from './calendar';
 import {MONTH_NAMES} from './periodTerms';
@@ -160,6 +168,19 @@ function isUnknownName(words: Word[], index: number, meaning: Meaning): boolean 
   );
 }
 
+/** Accepts a word that only describes the name beside it: "new equipment", "Trainline tickets". */
+function acceptDescriptor(token: Token, index: number, tokens: Token[]): Token {
+  const previous = tokens[index - 1];
+  // "Shopify fees" are what Shopify was paid, in whichever category.
+  if (token.key === 'fees' && previous?.kind === 'name' && previous.names[0]?.kind === 'party') {
+    return {key: token.key, text: token.text, kind: 'cues', cues: ['spending']};
+  }
+  const isDescriptor =
+    (NAME_PREFIXES.has(token.text) && tokens[index + 1]?.kind === 'name') ||
+    (NAME_SUFFIXES.has(token.text) && previous?.kind === 'name');
+  return token.kind === 'unknown' && isDescriptor ? {...token, kind: 'neutral'} : token;
+}
+
 function createTokens(words: Word[], context: ScanContext): Token[] {
   const spansByWord: (Span | undefined)[] = words.map(() => undefined);
   for (const span of listSpans(words, context)) {
@@ -167,7 +188,7 @@ function createTokens(words: Word[], context: ScanContext): Token[] {
       spansByWord.fill(span, span.start, span.end);
     }
   }
-  return words.flatMap(({key}, index) => {
+  const tokens = words.flatMap(({key}, index) => {
     const {start, end, meaning}: Span = spansByWord[index] ?? {
       start: index,
       end: index + 1,
@@ -181,6 +202,7 @@ function createTokens(words: Word[], context: ScanContext): Token[] {
     };
     return index === start ? [token] : [];
   });
+  return tokens.map(acceptDescriptor);
 }
 
 /** A word in the position of a name never becomes an ordinary word: "at Costa" is not "at cost". */
@@ -193,7 +215,7 @@ function correctUnknownWord(words: Word[], index: number, nameKeys: string[]): s
   const opening = getOpening(words, index);
   return NAME_OPENINGS.has(opening) || OBJECT_OPENINGS.has(opening)
     ? (name ?? correctWord(key, [...PERIOD_WORDS, ...SYNONYM_WORDS, 'average', 'expenses']))
-    : (correctWordStrictly(key, NEUTRAL_WORDS) ?? correctWord(key, MEANINGFUL_WORDS) ?? name);
+    : (correctWordStrictly(key, CORRECTABLE_WORDS) ?? correctWord(key, MEANINGFUL_WORDS) ?? name);
 }
 
 export function scanQuestion(question: string, context: ScanContext): Token[] {

@@ -19,6 +19,7 @@ const REWRITES: [RegExp, string][] = [
   [/\b(how|what|where)'d\b/gi, '$1 did'],
   [/'d\b/gi, ' would'],
   [/'ll\b/gi, ' will'],
+  [/\b(this|last) year's (q[1-4])\b/gi, '$2 $1 year'],
   [/'s\b/gi, ''],
   [/\b(wat|wot|wht)\b/gi, 'what'],
   [/\bhw\b/gi, 'how'],
@@ -31,6 +32,20 @@ const REWRITES: [RegExp, string][] = [
   [/^(morning|afternoon|evening)\b/i, 'hello'],
   // "But" joins two clauses here, and excludes nothing.
   [/\bbut(?= (i|we|can|could|would|do|did|how|what|who|which|where|why)\b)/gi, ''],
+  // The business as the subject of a verb is its owner: "what did the shop take".
+  [
+    /\b(did|has|does) (?:the|my|our) (?:shop|store|business|company|firm)\b(?! (?:account|card|rent|insurance))/gi,
+    '$1 we',
+  ],
+  [
+    /\b(is|was|of) (the|my|our) (?:shop|store)\b(?! (?:i|we|that|which|where|with|rent)\b)/gi,
+    '$1 $2 business',
+  ],
+  // "In" belongs to the verb when another preposition, or nothing, follows it.
+  [
+    /\b(?:pay|paid) in(?= (?:during|in|on|over|since|between|from|so far|today|yesterday)\b|\W*$)/gi,
+    'deposited',
+  ],
   [/\bthe first of\b/gi, 'the 1st of'],
   [/ '(\d\d)\b/g, ' 20$1'],
   [/(#|\bno\.? ?|\bnumber )1\b/gi, 'top'],
