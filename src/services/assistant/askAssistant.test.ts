@@ -116,11 +116,14 @@ describe('a question', () => {
     );
   });
 
-  test('about "this February" and "last February" compares two years', async () => {
-    const {text} = await askTestQuestions(books, 'Rent this February against last February');
+  test.each(['Rent this February against last February', 'Rent last month vs a year ago'])(
+    '"%s" compares the same month of two years',
+    async question => {
+      const {text} = await askTestQuestions(books, question);
 
-    expect(text).toContain('February 2026');
-  });
+      expect(text).toContain('February 2026');
+    },
+  );
 
   test('about "month on month" is answered by month', async () => {
     const {reply} = await askTestQuestions(books, 'Spending month on month for 2026');
@@ -200,6 +203,7 @@ describe('a question that is not understood', () => {
     ['How much did Brook tip?', '“tip”'],
     ['Chase Brook for me', 'never change'],
     ['How much did I spend in mid January?', '“mid”'],
+    ['What is the value of my stock?', "won't guess"],
     ['How much is my van worth?', "won't guess"],
     ['What did I spend at the shop?', "won't guess"],
     ['Profit after tax', '“after tax”'],

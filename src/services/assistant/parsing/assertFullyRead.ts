@@ -108,7 +108,9 @@ const findConflictingCues: Check = ({tokens, cues, topics}, {intent, grouping}) 
   const text = tokens.map(({key}) => key).join(' ');
   const isUnnamedShop = /\b(the|my|our) (shop|store)\b/.test(text) && !cues.has('most');
   const isValuation =
-    /\bworth$/.test(text) && topics.some(({category}) => category?.type === 'expense');
+    /\b(worth|value)\b/.test(text) &&
+    !tokens.some(token => hasCue(token, 'pay', 'spending', 'payeeGroup')) &&
+    topics.some(({category}) => category?.type === 'expense');
   const isConflicting =
     isUnnamedShop ||
     isValuation ||

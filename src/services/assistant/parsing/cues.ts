@@ -154,7 +154,8 @@ const SHAPE_PHRASES = {
     (not|never) (|yet) (settled|paid|squared) up,
     (yet|still|left) to be (collected|received|settled), (yet|still|left) to receive,
     (i|we) should (chase|be chasing) (|up),
-    (|still) need to (get|be) paid (|by), (|still) need to (collect|receive)`,
+    (|still) need to (get|be) paid (|by), (|still) need to (collect|receive),
+    not (|i|we) been paid by`,
   due: 'due (|in)',
   payable:
     '(i|we) (|still|currently) owe, payable, creditor(|s), liability, (i|we) (|need|have) to pay, (owed|due) to (hmrc|the taxman), (i|we) owe (|to) (hmrc|the taxman), (unpaid|outstanding|overdue) bills, (vat|gst|tax) bill',

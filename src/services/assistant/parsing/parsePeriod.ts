@@ -23,7 +23,7 @@ interface Match {
 }
 
 const ALL_TIME =
-  /^(?:(?:of )?all (?:- )?time|ever|life ?time|over the years|since (?:inception|launch)|since (?:i|we) (?:started|began|opened)|since (?:day one|the (?:start|beginning)(?! of)))(?: |$)/;
+  /^(?:(?:of )?all (?:- )?time|ever|life ?time|over the years|all years|since (?:inception|launch)|since (?:i|we) (?:started|began|opened)|since (?:day one|the (?:start|beginning)(?! of)))(?: |$)/;
 const PREVIOUS =
   /^the (?:(week|month|quarter|year|period|one) before(?! last| that)|(\w+) before that)(?: |$)|^(?:the )?(?:previous|prior|preceding) (?:financial |fiscal |tax )?(week|month|quarter|year|period|one)s?(?: |$)/;
 const YEAR_EARLIER =

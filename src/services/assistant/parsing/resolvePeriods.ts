@@ -50,7 +50,9 @@ function completeComparison(
     return periods;
   }
   const isPartYear = countDaysBetween(first.range.from, first.range.to) < MAX_PART_YEAR_DAYS;
-  const isAgainstLastYear = tokens.some(({key}) => /^last year$| (to|and) last year$/.test(key));
+  const isAgainstLastYear = tokens.some(({key}) =>
+    /(^| (to|and) )(last year|(a|one) year ago)$/.test(key),
+  );
   const isRepeated = second?.range.from === first.range.from && second.range.to === first.range.to;
   // In August, "this July" and "last July" are each the month just ended.
   const isThisAgainstLast =
