@@ -35,6 +35,7 @@ test('remote AI', async ({page}) => {
     `window.preview.platform.remoteCategoriser.categorise = () => new Promise(() => {})`,
   );
   await pressButton(page, 'Save');
+  await page.getByText('Remote AI is on').waitFor();
   await openRoute(page, 'TransactionEditor');
   await page.getByLabel('Amount').fill('12');
   await page.getByLabel('Payee').fill('JKW Group');

@@ -42,6 +42,7 @@ test('invoices', async ({page}) => {
   await pressButton(page, 'Remind');
   await captureScreen(page, 'invoices-detail-no-mail');
   await pressButton(page, 'Cancel');
+  await captureScreen(page, 'invoices-detail-overdue');
   await page.evaluate(`window.preview.platform.sharing.composeMail = async () => 'opened'`);
   await pressButton(page, 'Remind');
   await expect(page.getByText(/^Reminded today/)).toBeVisible();

@@ -1,7 +1,6 @@
 import {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useReferenceData} from '../context/BusinessContext';
-import {sumBy} from '../utils/collections';
 import {PALETTE} from '../utils/palette';
 import {getInitials} from '../utils/text';
 import {AppText} from './AppText';
@@ -48,7 +47,7 @@ export function InitialsAvatar({
   name: string;
   size?: number;
 }): ReactNode {
-  const hash = sumBy([...name], character => character.charCodeAt(0));
+  const hash = [...name].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 9973, 0);
   return (
     <Circle color={COLORS[hash % COLORS.length] ?? PALETTE.grey} size={size}>
       <AppText variant="section" allowFontScaling={false}>

@@ -24,9 +24,9 @@ export function formatAxisAmount(amount: number, formatter: Formatter): string {
   const magnitude = Math.abs(amount) / 10 ** formatter.minorDigits;
   const {factor = 1, suffix = ''} = SCALES.find(scale => magnitude >= scale.factor) ?? {};
   const digits = formatter.formatDecimalInput(String(Number((magnitude / factor).toFixed(2))));
-  return amount === 0
-    ? '0'
-    : `${amount < 0 ? '−' : ''}${formatter.currencySymbol}${digits}${suffix}`;
+  // Replacing the digit of a formatted zero keeps the symbol where the locale puts it.
+  const label = formatter.formatMoney(0, {isRounded: true}).replace('0', digits + suffix);
+  return amount === 0 ? '0' : `${amount < 0 ? '−' : ''}${label}`;
 }
 
 function createBars({name, color, values, valueColors}: ChartSeries): BarSeriesOption {
