@@ -9,7 +9,11 @@ import {
 /** Has the form of an OpenAI key. No vendor accepts it. */
 export const TEST_API_KEY = 'sk-proj-ledgerwren-test-key';
 
-export const TEST_PROVIDER: Provider = {vendorId: 'openai', modelName: 'test-model', apiKey: TEST_API_KEY};
+export const TEST_PROVIDER: Provider = {
+  vendorId: 'openai',
+  modelName: 'test-model',
+  apiKey: TEST_API_KEY,
+};
 
 export interface FakeRemoteCategoriser extends RemoteCategoriser {
   /** The result of every request: an answer, null for a refusal, or a failure such as 'timeout'. */

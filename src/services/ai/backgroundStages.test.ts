@@ -14,7 +14,10 @@ import {loadModelCategories} from './suggestWithModel';
 
 /** Returns distinct payees that share no word. */
 function createPayees(count: number) {
-  return Array.from({length: count}, (_, index) => `Zor${String.fromCharCode(97 + (index % 26), 97 + Math.floor(index / 26))}`);
+  return Array.from(
+    {length: count},
+    (_, index) => `Zor${String.fromCharCode(97 + (index % 26), 97 + Math.floor(index / 26))}`,
+  );
 }
 
 async function setUp(payees = ['Zorvane'], confidence = 0.9) {
@@ -27,14 +30,28 @@ async function setUp(payees = ['Zorvane'], confidence = 0.9) {
   const states = [IDLE_STAGE_STATE];
   const onBooksChange = jest.fn();
   const startStages = () =>
-    createBackgroundStages(books.database, platform, {onStateChange: state => states.push(state), onBooksChange});
+    createBackgroundStages(books.database, platform, {
+      onStateChange: state => states.push(state),
+      onBooksChange,
+    });
   const readRecords = () => readAllTransactions(books);
-  return {...books, ...platform, states, onBooksChange, startStages, stages: startStages(), readRecords};
+  return {
+    ...books,
+    ...platform,
+    states,
+    onBooksChange,
+    startStages,
+    stages: startStages(),
+    readRecords,
+  };
 }
 
 async function setUpRemote(payees = ['Zorvane'], confidence = 0.3) {
   const context = await setUp(payees, confidence);
-  await saveRemoteAiSettings(context.database, context.keyStore, {isEnabled: true, provider: TEST_PROVIDER});
+  await saveRemoteAiSettings(context.database, context.keyStore, {
+    isEnabled: true,
+    provider: TEST_PROVIDER,
+  });
   return context;
 }
 
@@ -62,7 +79,11 @@ describe('local stage', () => {
   });
 
   test('asks once for each distinct payee', async () => {
-    const {stages, localModel, readRecords} = await setUp(['ZORVANE 1041', 'Zorvane 2207', 'Quellix']);
+    const {stages, localModel, readRecords} = await setUp([
+      'ZORVANE 1041',
+      'Zorvane 2207',
+      'Quellix',
+    ]);
 
     await Promise.all([stages.requestRun(), stages.requestRun()]);
 
@@ -88,23 +109,31 @@ describe('local stage', () => {
 
     await context.stages.requestRun();
 
-    expect(await context.readRecords()).toMatchObject([{status: 'uncategorised', suggestion: {source: 'localAi'}}]);
+    expect(await context.readRecords()).toMatchObject([
+      {status: 'uncategorised', suggestion: {source: 'localAi'}},
+    ]);
   });
 
   test('keeps a choice that the user makes while the model works', async () => {
     const context = await setUp();
     const {database, categoryIds} = context;
-    interruptModel(context, () => categoriseTransactions(database, {ids: [1], categoryId: categoryIds.rent}));
+    interruptModel(context, () =>
+      categoriseTransactions(database, {ids: [1], categoryId: categoryIds.rent}),
+    );
 
     await context.stages.requestRun();
 
-    expect(await context.readRecords()).toMatchObject([{status: 'confirmed', categoryId: categoryIds.rent}]);
+    expect(await context.readRecords()).toMatchObject([
+      {status: 'confirmed', categoryId: categoryIds.rent},
+    ]);
   });
 
   test('does not use a category that is archived while the model works', async () => {
     const context = await setUp();
     interruptModel(context, () =>
-      context.database.write(({db}) => db.update(categories).set({archived: true}).where(eq(categories.key, 'meals'))),
+      context.database.write(({db}) =>
+        db.update(categories).set({archived: true}).where(eq(categories.key, 'meals')),
+      ),
     );
 
     await context.stages.requestRun();
@@ -171,10 +200,17 @@ describe('remote stage', () => {
   });
 
   test.each([
-    ['it is off', ({database, keyStore}) => saveRemoteAiSettings(database, keyStore, {isEnabled: false, provider: TEST_PROVIDER})],
+    [
+      'it is off',
+      ({database, keyStore}) =>
+        saveRemoteAiSettings(database, keyStore, {isEnabled: false, provider: TEST_PROVIDER}),
+    ],
     ['no key is stored', ({keyStore}) => clearProviderKey(keyStore)],
     ['the device is offline', ({network}) => network.setOnline(false)],
-    ['the local confidence is 0.5', ({localModel}) => (localModel.answer = {categoryKey: 'meals', confidence: 0.5})],
+    [
+      'the local confidence is 0.5',
+      ({localModel}) => (localModel.answer = {categoryKey: 'meals', confidence: 0.5}),
+    ],
     ['the local model has failed', ({localModel}) => (localModel.answer = new Error('No model'))],
   ])('sends nothing when %s', async (_, change) => {
     const context = await setUpRemote();
@@ -189,7 +225,10 @@ describe('remote stage', () => {
     const {database} = await setUpRemote();
     const newPhone = createTestAiCapabilities();
 
-    expect(await loadRemoteAiSettings(database, newPhone.keyStore)).toEqual({isEnabled: false, provider: null});
+    expect(await loadRemoteAiSettings(database, newPhone.keyStore)).toEqual({
+      isEnabled: false,
+      provider: null,
+    });
   });
 
   test('reuses an answer for the same payee after a restart', async () => {
@@ -213,23 +252,31 @@ describe('remote stage', () => {
       await stages.requestRun();
 
       expect(remoteCategoriser.requests).toHaveLength(1);
-      expect(await readRecords()).toMatchObject([{status: 'uncategorised', suggestion: {source: 'localAi'}}]);
+      expect(await readRecords()).toMatchObject([
+        {status: 'uncategorised', suggestion: {source: 'localAi'}},
+      ]);
     },
   );
 
-  test.each(['unauthorised', 'rateLimited'] as const)('stops at the first %s reply', async result => {
-    const {stages, remoteCategoriser, states} = await setUpRemote(createPayees(3));
-    remoteCategoriser.result = result;
+  test.each(['unauthorised', 'rateLimited'] as const)(
+    'stops at the first %s reply',
+    async result => {
+      const {stages, remoteCategoriser, states} = await setUpRemote(createPayees(3));
+      remoteCategoriser.result = result;
 
-    await stages.requestRun();
+      await stages.requestRun();
 
-    expect(remoteCategoriser.requests).toHaveLength(1);
-    expect(states.at(-1).remotePause).toBe(result);
-  });
+      expect(remoteCategoriser.requests).toHaveLength(1);
+      expect(states.at(-1).remotePause).toBe(result);
+    },
+  );
 
   test('continues when a refused key is replaced', async () => {
     const {stages, database, keyStore, readRecords} = await setUpRemote();
-    await saveRemoteAiSettings(database, keyStore, {isEnabled: true, provider: {...TEST_PROVIDER, apiKey: 'revoked'}});
+    await saveRemoteAiSettings(database, keyStore, {
+      isEnabled: true,
+      provider: {...TEST_PROVIDER, apiKey: 'revoked'},
+    });
     await stages.requestRun();
 
     await saveRemoteAiSettings(database, keyStore, {isEnabled: true, provider: TEST_PROVIDER});
@@ -239,7 +286,9 @@ describe('remote stage', () => {
   });
 
   test('rests after the cap, and sends the remainder later', async () => {
-    const {stages, remoteCategoriser, clock} = await setUpRemote(createPayees(MAX_REQUESTS_PER_RUN + 2));
+    const {stages, remoteCategoriser, clock} = await setUpRemote(
+      createPayees(MAX_REQUESTS_PER_RUN + 2),
+    );
 
     await stages.requestRun();
     await stages.requestRun();

@@ -1,6 +1,10 @@
 import {inspect} from 'node:util';
 import {TEST_API_KEY, TEST_PROVIDER} from '../../../../dev/platform/fakeRemoteCategoriser';
-import {VendorServer, createChatReply, startVendorServer} from '../../../../dev/testing/vendorServer';
+import {
+  VendorServer,
+  createChatReply,
+  startVendorServer,
+} from '../../../../dev/testing/vendorServer';
 import {createRequestBody} from './protocol';
 import {detectVendor} from './vendors';
 
@@ -24,13 +28,18 @@ test.each([
 ] as const)('speaks Chat Completions to %s', async (vendorId, path) => {
   const answer = await categorise({...TEST_PROVIDER, vendorId});
 
-  expect(server.requests).toMatchObject([{path, headers: {authorization: `Bearer ${TEST_API_KEY}`}}]);
+  expect(server.requests).toMatchObject([
+    {path, headers: {authorization: `Bearer ${TEST_API_KEY}`}},
+  ]);
   expect(answer).toEqual({categoryName: 'Office', confidence: 0.7});
 });
 
 test('speaks the Messages API to Anthropic', async () => {
   const text = '```json\n{"category": "Travel", "confidence": 0.9}\n```';
-  server.reply = {status: 200, body: {type: 'message', content: [{type: 'thinking'}, {type: 'text', text}]}};
+  server.reply = {
+    status: 200,
+    body: {type: 'message', content: [{type: 'thinking'}, {type: 'text', text}]},
+  };
 
   const answer = await categorise({...TEST_PROVIDER, vendorId: 'anthropic'});
 
@@ -44,7 +53,9 @@ test('speaks the Messages API to Anthropic', async () => {
 test('sends the body that the settings show', async () => {
   await categorise();
 
-  expect(JSON.parse(server.requests[0].body)).toEqual(createRequestBody('Paper Co', CATEGORY_NAMES, TEST_PROVIDER));
+  expect(JSON.parse(server.requests[0].body)).toEqual(
+    createRequestBody('Paper Co', CATEGORY_NAMES, TEST_PROVIDER),
+  );
 });
 
 test('keeps a payee that looks like an instruction inside a JSON string', async () => {
